@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 /** Returns the calendar date (`YYYY-MM-DD`) and wall-clock time (`HH:mm`) of `instant` in `timeZone`. */
 export function toWallClock(instant: Date, timeZone: string): { date: string; time: string } {
@@ -13,4 +13,9 @@ export function toInstant(date: string, time: string, timeZone: string): Date {
   const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
   const [hours = 0, minutes = 0] = time.split(":").map(Number);
   return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime());
+}
+
+/** Adds `dayCount` days to a calendar date (`YYYY-MM-DD`). No time zone is involved. */
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }

@@ -1,0 +1,15 @@
+import { rm } from "node:fs/promises";
+import { build } from "esbuild";
+import manifest from "./package.json" with { type: "json" };
+
+await rm("dist", { recursive: true, force: true });
+await build({
+  entryPoints: ["src/main.ts", "src/worker.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  target: "node20",
+  // The contract is TypeScript source, so it is the one dependency that is bundled.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== "@foyer/contract"),
+});

@@ -1,0 +1,26 @@
+import { toWallClock } from "@foyer/contract/core/time";
+import type { School } from "@foyer/contract/system";
+import type { AppContext } from "../context.ts";
+
+/** Returns today's date (`YYYY-MM-DD`) in the school's time zone. */
+export function getToday({ clock, config }: AppContext): string {
+  return toWallClock(clock.now(), config.SCHOOL_TIME_ZONE).date;
+}
+
+export function getSchool(context: AppContext): School {
+  const { config } = context;
+  return {
+    name: config.SCHOOL_NAME,
+    timeZone: config.SCHOOL_TIME_ZONE,
+    currency: config.CURRENCY,
+    emailDomains: config.ALLOWED_EMAIL_DOMAINS,
+    contactEmail: config.CONTACT_EMAIL ?? null,
+    termsUrl: config.TERMS_URL ?? null,
+    privacyUrl: config.PRIVACY_URL ?? null,
+    mapCenter: config.MAP_CENTER ?? null,
+    mapboxAccessToken: config.MAPBOX_ACCESS_TOKEN ?? null,
+    hasPayments: context.paymentGateway !== null,
+    hasPush: context.pushSender !== null,
+    hasWalletPasses: context.passCertificates !== null,
+  };
+}

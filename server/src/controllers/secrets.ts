@@ -1,0 +1,16 @@
+import { createHmac, randomBytes } from "node:crypto";
+import type { AppContext } from "../context.ts";
+
+/** Returns 32 random URL-safe characters (192 bits), for session and QR tokens. */
+export function generateToken(): string {
+  return randomBytes(24).toString("base64url");
+}
+
+/** Returns the HMAC of `value` under `APP_SECRET`. `purpose` keeps each use's hashes apart. */
+export function computeHmac(
+  { config }: Pick<AppContext, "config">,
+  purpose: string,
+  value: string,
+): string {
+  return createHmac("sha256", config.APP_SECRET).update(`${purpose}\n${value}`).digest("base64url");
+}

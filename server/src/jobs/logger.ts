@@ -1,0 +1,9 @@
+import { Logger as JobLogger } from "graphile-worker";
+import type { Logger } from "pino";
+
+const LOG_LEVELS = { error: "error", warning: "warn", info: "debug", debug: "debug" } as const;
+
+/** Forwards graphile-worker's messages without their metadata, which holds job payloads. */
+export function createJobLogger(logger: Logger): JobLogger {
+  return new JobLogger(() => (level, message) => logger[LOG_LEVELS[level]](message));
+}

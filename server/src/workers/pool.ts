@@ -1,0 +1,7 @@
+export interface WorkerPool {
+  close(): Promise<void>;
+}
+
+export function createWorkerPool(): WorkerPool {
+  return { close: () => Promise.resolve() };
+}
