@@ -1,5 +1,6 @@
 import type { AppContext } from "@foyer/server/context";
 import { getToday } from "@foyer/server/controllers/school";
+import { generateToken } from "@foyer/server/controllers/secrets";
 import { memberships } from "@foyer/server/models/memberships";
 import { addDays } from "date-fns/addDays";
 
@@ -8,6 +9,7 @@ export async function insertTestMembership(context: AppContext, userId: string):
   const now = context.clock.now();
   await context.database.insert(memberships).values({
     userId,
+    cardToken: generateToken(),
     validFrom: getToday(context),
     validTo: addDays(now, 364).toISOString().slice(0, 10),
     createdAt: now,

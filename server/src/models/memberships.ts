@@ -1,8 +1,12 @@
 import { sql } from "drizzle-orm";
 import type { SQL, SQLWrapper } from "drizzle-orm";
-import { date, index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { date, index, pgSequence, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { checkouts } from "./checkouts.ts";
 import { createIdColumn, createInstantColumn } from "./columns.ts";
+import { membershipPlans } from "./membershipPlans.ts";
 import { users } from "./users.ts";
+
+export const membershipNumbers = pgSequence("membership_numbers", { startWith: 100_001 });
 
 export const memberships = pgTable(
   "memberships",
@@ -11,6 +15,16 @@ export const memberships = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    number: text()
+      .notNull()
+      .default(sql`nextval('membership_numbers')::text`),
+    cardToken: text().notNull().unique("memberships_card_token_unique"),
+    planId: uuid().references(() => membershipPlans.id),
+    /** Null if an admin granted the membership without a sale. */
+    checkoutId: uuid()
+      .unique("memberships_checkout_unique")
+      .references(() => checkouts.id),
+    paymentId: text(),
     validFrom: date().notNull(),
     validTo: date().notNull(),
     revokedAt: createInstantColumn(),
@@ -18,6 +32,7 @@ export const memberships = pgTable(
   },
   (table) => [index("memberships_user_index").on(table.userId, table.validTo)],
 );
+export type MembershipRow = typeof memberships.$inferSelect;
 
 /** The rule behind the `member` role. `today` is a date in the school's time zone. */
 export function hasActiveMembership(

@@ -1,0 +1,28 @@
+import type { ProductCategory } from "@foyer/contract/products";
+import { sql } from "drizzle-orm";
+import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { createIdColumn } from "./columns.ts";
+import { files } from "./files.ts";
+
+export const products = pgTable(
+  "products",
+  {
+    id: createIdColumn(),
+    name: text().notNull(),
+    category: text().$type<ProductCategory>().notNull(),
+    imageFileId: uuid().references(() => files.id),
+    priceMember: integer().notNull(),
+    priceRegular: integer().notNull(),
+    stock: integer().notNull(),
+    active: boolean().notNull().default(true),
+    searchText: text().generatedAlwaysAs(sql`to_search_text(name)`),
+  },
+  (table) => [
+    index("products_name_index").on(table.name, table.id),
+    index("products_category_index").on(table.category, table.name, table.id),
+    index("products_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
+    index("products_image_file_index").on(table.imageFileId),
+    check("products_stock_check", sql`stock >= 0`),
+  ],
+);
+export type ProductRow = typeof products.$inferSelect;
