@@ -38,7 +38,7 @@ export const associationRoutes = {
   delete: defineRoute({
     method: "DELETE",
     path: "/associations/:id",
-    summary: "Delete an association that has no posts",
+    summary: "Delete an association; its posts stay, under their authors' names",
     role: "admin",
     params: idParamsSchema,
   }),

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { checkoutKindSchema, paymentMethodSchema } from "./checkout.ts";
 import { dateSchema } from "./core/fields.ts";
 import { defineRoute } from "./core/route.ts";
 import { createIssue } from "./errors/validation.ts";
@@ -28,8 +29,8 @@ export type SalesAmounts = z.output<typeof salesAmountsSchema>;
 export const salesRowSchema = salesAmountsSchema.extend({
   /** First date of the day or month, in the school's time zone. */
   period: z.string(),
-  kind: z.enum(["ticket", "order", "membership"]),
-  paymentMethod: z.enum(["card", "cash"]),
+  kind: checkoutKindSchema,
+  paymentMethod: paymentMethodSchema,
 });
 export type SalesRow = z.output<typeof salesRowSchema>;
 

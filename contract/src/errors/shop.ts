@@ -51,11 +51,6 @@ export const shopErrors = {
     en: "Another association has this name",
     fr: "Une autre association porte déjà ce nom",
   },
-  association_in_use: {
-    status: 409,
-    en: "This association has published posts, so it can only be renamed",
-    fr: "Cette association a des publications : elle peut seulement être renommée",
-  },
   last_admin: {
     status: 409,
     en: "The board needs at least one admin. Make someone else an admin first.",

@@ -30,16 +30,28 @@ export const memberships = pgTable(
     revokedAt: createInstantColumn(),
     createdAt: createInstantColumn().notNull(),
   },
-  (table) => [index("memberships_user_index").on(table.userId, table.validTo)],
+  (table) => [
+    index("memberships_user_index").on(table.userId, table.validTo),
+    index("memberships_created_at_index").on(table.createdAt, table.id),
+  ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;
+
+/** Whether `userId` holds an unrevoked membership on any date from `firstDate` to `lastDate`. */
+export function hasMembershipBetween(
+  userId: SQLWrapper | string,
+  firstDate: SQLWrapper | string,
+  lastDate: SQLWrapper | string,
+): SQL<boolean> {
+  const condition = sql`${memberships.userId} = ${userId} and ${memberships.revokedAt} is null
+    and ${memberships.validTo} >= ${firstDate} and ${memberships.validFrom} <= ${lastDate}`;
+  return sql<boolean>`exists (select from ${memberships} where ${condition})`;
+}
 
 /** The rule behind the `member` role. `today` is a date in the school's time zone. */
 export function hasActiveMembership(
   userId: SQLWrapper | string,
   today: SQLWrapper | string,
 ): SQL<boolean> {
-  const condition = sql`${memberships.userId} = ${userId} and ${memberships.revokedAt} is null
-    and ${today} between ${memberships.validFrom} and ${memberships.validTo}`;
-  return sql<boolean>`exists (select from ${memberships} where ${condition})`;
+  return hasMembershipBetween(userId, today, today);
 }
