@@ -1,0 +1,7 @@
+// The counterpart of dist/worker.js for a server that runs from its source: a worker thread
+// does not inherit the TypeScript loader of the thread that starts it.
+import { register } from "tsx/esm/api";
+
+register();
+
+export const { runTask } = await import("./worker.ts");
