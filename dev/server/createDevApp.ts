@@ -4,6 +4,7 @@ import { createLogger } from "@foyer/server/config/logger";
 import type { Dependencies } from "@foyer/server/context";
 import type { FastifyInstance } from "fastify";
 import { FakePaymentGateway } from "../../test/fakes/FakePaymentGateway.ts";
+import { DatabasePaymentLedger } from "../../test/fakes/paymentLedgers.ts";
 import { createDevConfig } from "./config.ts";
 import type { Environment } from "./config.ts";
 import { createDatabaseIfMissing } from "./databases.ts";
@@ -31,12 +32,12 @@ export async function createDevApp(
   const config = createDevConfig(environment);
   await createDatabaseIfMissing(config.DATABASE_URL);
 
-  const clock = new FakeClock();
+  const paymentLedger = await DatabasePaymentLedger.open(config.DATABASE_URL);
   const fakes: Fakes = {
-    clock,
+    clock: new FakeClock(),
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
-    paymentGateway: new FakePaymentGateway({ publicUrl: config.PUBLIC_URL, clock }),
+    paymentGateway: new FakePaymentGateway(config.PUBLIC_URL, paymentLedger),
   };
   const app = await createApp({
     config,
@@ -47,6 +48,7 @@ export async function createDevApp(
     ...fakes,
     ...overrides,
   });
+  app.addHook("onClose", () => paymentLedger.close());
   registerDevRoutes(app, fakes);
   await app.register(async (scope) => registerDevPaymentRoutes(scope, fakes.paymentGateway));
   await insertTestLogins(app.context);

@@ -1,5 +1,16 @@
+import { sendConfirmationMail } from "../controllers/checkout/confirmationMail.ts";
+import { refundCancelledEvent } from "../controllers/checkout/eventCancellation.ts";
+import { reconcileCheckouts } from "../controllers/checkout/reconciliation.ts";
+import { retryDueRefunds, sendRefundBatch } from "../controllers/checkout/refunds.ts";
 import type { PeriodicJob, QueuedJobs } from "./definition.ts";
 
-export const checkoutQueuedJobs = {} satisfies QueuedJobs;
+export const checkoutQueuedJobs = {
+  refundCancelledEvent,
+  sendConfirmationMail,
+  sendRefundBatch,
+} satisfies QueuedJobs;
 
-export const checkoutPeriodicJobs: PeriodicJob[] = [];
+export const checkoutPeriodicJobs: PeriodicJob[] = [
+  { intervalSeconds: 5, run: reconcileCheckouts },
+  { intervalSeconds: 15, run: retryDueRefunds },
+];
