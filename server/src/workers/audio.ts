@@ -5,8 +5,6 @@ import type { FileInspection, ImageVariants, StagedFile } from "./inspection.ts"
 import { measureMp3Duration } from "./mp3Frames.ts";
 import { completeWavHeader } from "./wavHeader.ts";
 
-/** Shorter than any recording, and longer than a lone frame header that text can imitate. */
-const MIN_DURATION_SEC = 0.075;
 /** Chapter pictures are stored as a video track. */
 const STILL_IMAGE_CODEC_PATTERN = /jpeg|png/i;
 const ENCRYPTED_CODEC_PATTERN = /drms|enca|aavd/;
@@ -15,8 +13,10 @@ const M4A_CODEC_PATTERN = /AAC|ALAC/;
 const WAV_CODEC_PATTERN = /^(PCM|IEEE_FLOAT|ALAW|MULAW|DVI_ADPCM)$|65534/;
 
 function assertPlayableM4a(format: IFormat, fileSize: number): void {
-  const { codec, hasVideo, bitrate = 0, duration = 0 } = format;
-  if (hasVideo && !STILL_IMAGE_CODEC_PATTERN.test(codec ?? "")) throw new ApiError("file_is_video");
+  const { trackInfo, hasVideo, bitrate = 0, duration = 0 } = format;
+  // `format.codec` omits the codecs that music-metadata does not know.
+  const codec = trackInfo.map((track) => track.codecName).join();
+  if (hasVideo && !STILL_IMAGE_CODEC_PATTERN.test(codec)) throw new ApiError("file_is_video");
   const declaredAudioSize = (bitrate * duration) / 8;
   if (!codec || declaredAudioSize > fileSize) throw new ApiError("file_damaged");
   if (ENCRYPTED_CODEC_PATTERN.test(codec)) throw new ApiError("file_encrypted");
@@ -51,7 +51,7 @@ export async function inspectAudio({
 
   const duration = format === "mp3" ? await measureMp3Duration(filePath) : metadata.format.duration;
   // No codec takes less than a byte per second, so a longer duration comes from a corrupt header.
-  if (!duration || duration < MIN_DURATION_SEC || duration > size) {
+  if (!duration || duration > size) {
     throw new ApiError("file_damaged");
   }
   return {

@@ -11,7 +11,11 @@ const FULL_SIZE = { width: 2560, height: 8192 };
 /** Fills a 360-point card at three pixels per point. */
 const THUMBNAIL_SIZE = { width: 1080, height: 1920 };
 const RESIZE_OPTIONS = { fit: "inside", withoutEnlargement: true } as const;
-const ENCODER_OPTIONS = { jpg: { quality: 85 }, png: {}, webp: { quality: 85, effort: 2 } };
+const ENCODERS: Record<ImageFormat, (image: Sharp) => Sharp> = {
+  jpg: (image) => image.jpeg({ quality: 85 }),
+  png: (image) => image.png({ adaptiveFiltering: true }),
+  webp: (image) => image.webp({ quality: 85, effort: 2 }),
+};
 
 // Each image is read once, so libvips' cache would only retain memory and file descriptors.
 sharp.cache(false);
@@ -34,7 +38,7 @@ export async function encodeImageVariants(
   const raw = { width: info.width, height: info.height, channels: info.channels };
   return {
     format,
-    full: await sharp(data, { raw }).toFormat(format, ENCODER_OPTIONS[format]).toBuffer(),
+    full: await ENCODERS[format](sharp(data, { raw })).toBuffer(),
     thumbnail: await sharp(data, { raw })
       .resize({ ...THUMBNAIL_SIZE, ...RESIZE_OPTIONS })
       .webp({ quality: 80, effort: 2 })

@@ -2,6 +2,8 @@ import { createReadStream } from "node:fs";
 
 const HEADER_SIZE = 4;
 const ID3_HEADER_SIZE = 10;
+/** Three frames; other data can imitate one frame header by chance. */
+const MIN_DURATION_SEC = 0.075;
 const MPEG_1_VERSION = 3;
 const MPEG_1_KILOBITS = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
 const MPEG_2_KILOBITS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160];
@@ -69,5 +71,6 @@ export async function measureMp3Duration(filePath: string): Promise<number | und
     bytes = bytes.subarray(consumedSize);
     offset -= consumedSize;
   }
-  return total.size > strayByteCount ? total.durationSec : undefined;
+  const isAudio = total.size > strayByteCount && total.durationSec >= MIN_DURATION_SEC;
+  return isAudio ? total.durationSec : undefined;
 }

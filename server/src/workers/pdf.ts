@@ -19,6 +19,8 @@ async function renderCover(page: PDFiumPage): Promise<ImageVariants> {
 
 export async function inspectPdf({ filePath }: StagedFile): Promise<FileInspection> {
   const bytes = await readFile(filePath);
+  // PDFium opens a truncated linearised file, whose later pages are missing.
+  if (bytes.lastIndexOf("%%EOF") < bytes.lastIndexOf(" obj")) throw new ApiError("file_damaged");
   // WebAssembly memory never shrinks, so each document gets an instance that can be collected.
   const library = await PDFiumLibrary.init();
   try {
