@@ -7,6 +7,8 @@ await build({
   entryPoints: ["src/main.ts", "src/worker.ts"],
   outdir: "dist",
   bundle: true,
+  // Keeps each dynamic import in its own chunk, so that a worker loads only the libraries of its task.
+  splitting: true,
   platform: "node",
   format: "esm",
   target: "node20",

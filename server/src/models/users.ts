@@ -23,6 +23,10 @@ export const users = pgTable(
     language: text().$type<Language>().notNull().default("en"),
     mutedTopics: text().array().$type<NotificationTopic[]>().notNull().default(EMPTY_ARRAY),
     searchText: text().generatedAlwaysAs(sql`to_search_text(display_name || ' ' || email)`),
+    /** Sorts "Émile" with the other names in E, whatever the database's collation. */
+    sortName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`to_search_text(display_name)`),
     createdAt: createInstantColumn().notNull(),
     deletedAt: createInstantColumn(),
   },
@@ -30,6 +34,7 @@ export const users = pgTable(
     index("users_display_name_index").on(table.displayName, table.id),
     index("users_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
     index("users_assigned_roles_index").using("gin", table.assignedRoles),
+    index("users_association_ids_index").using("gin", table.associationIds),
     index("users_photo_file_index").on(table.photoFileId),
   ],
 );

@@ -1,8 +1,10 @@
 import { authRoutes } from "@foyer/contract/auth";
 import { profileRoutes } from "@foyer/contract/profile";
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { ApiClient } from "../../../../dev/server/apiClient.ts";
 import { expectApiError, setUpTestServer } from "../../../../test/support/apiTest.ts";
+import { users } from "../../models/users.ts";
 
 const server = setUpTestServer({ environment: { ADMIN_EMAILS: "President@school.example" } });
 const SECONDS_PER_DAY = 86_400;
@@ -108,8 +110,16 @@ test("returns mail_unavailable while the mailer fails, and recovers", async () =
   expect((await signIn(body.email)).token).toHaveLength(32);
 });
 
-test("grants the admin role to an address in ADMIN_EMAILS", async () => {
-  expect((await signIn("president@school.example")).user.roles).toEqual(["student", "admin"]);
+test("grants admin to an address in ADMIN_EMAILS at first, and again only if no admin exists", async () => {
+  const email = "president@school.example";
+  expect((await signIn(email)).user.roles).toEqual(["student", "admin"]);
+  await server.database
+    .update(users)
+    .set({ assignedRoles: ["staff"] })
+    .where(eq(users.email, email));
+  expect((await signIn(email)).user.roles).toEqual(["student", "staff"]);
+  await server.database.update(users).set({ assignedRoles: [] });
+  expect((await signIn(email)).user.roles).toEqual(["student", "admin"]);
 });
 
 test("stores neither the code nor the session token", async () => {

@@ -96,6 +96,10 @@ async function consumeSignInCode(context: AppContext, email: string, code: strin
   if (deletion.rowCount === 0) throw new ApiError("code_incorrect", { field: "code" });
 }
 
+/**
+ * An address in ADMIN_EMAILS becomes an admin with its account. An existing account is promoted
+ * only while there is no admin, so that removing the role in the Console lasts.
+ */
 async function upsertUser(context: AppContext, email: string, language: Language): Promise<string> {
   const isListedAdmin = context.config.ADMIN_EMAILS.includes(email);
   const rows = await context.database
@@ -109,7 +113,9 @@ async function upsertUser(context: AppContext, email: string, language: Language
     .onConflictDoUpdate({
       target: users.email,
       set: {
-        assignedRoles: sql`array(select distinct unnest(${users.assignedRoles} || excluded.assigned_roles))`,
+        assignedRoles: sql`${users.assignedRoles} || case
+          when not exists (select from ${users} admins where admins.assigned_roles @> '{admin}')
+          then excluded.assigned_roles end`,
       },
     })
     .returning({ id: users.id });
