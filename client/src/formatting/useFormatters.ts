@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useSchool } from "../services/school";
+import { useOptionalSchool } from "../services/school";
 import { useLanguage } from "../translations/i18n";
 import { createDateFormatters } from "./dateFormatters";
 import type { DateFormatters } from "./dateFormatters";
@@ -13,7 +13,8 @@ export type Formatters = DateFormatters & NumberFormatters;
 export function useFormatters(): Formatters {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { timeZone, currency } = useSchool();
+  // The school is unknown only on the sign-in screens, which show no date or amount.
+  const { timeZone = "UTC", currency = "EUR" } = useOptionalSchool() ?? {};
   return useMemo(
     () => ({
       ...createDateFormatters(language, timeZone, t),

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ImageProps } from "expo-image";
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -9,6 +10,7 @@ interface RemoteImageProps {
   contentFit?: "cover" | "contain";
   /** Drawn instead of the image when `url` fails to load. */
   fallback: ReactElement;
+  onLoad?: ImageProps["onLoad"];
 }
 
 /** Fills its parent. The cache key omits the query, so a renewed signature reuses the stored copy. */
@@ -17,6 +19,7 @@ export function RemoteImage({
   label,
   contentFit = "cover",
   fallback,
+  onLoad,
 }: RemoteImageProps): ReactElement {
   const [failedUrl, setFailedUrl] = useState<string>();
   if (failedUrl === url) return fallback;
@@ -30,6 +33,7 @@ export function RemoteImage({
       contentFit={contentFit}
       accessible={label !== undefined}
       accessibilityLabel={label ?? ""}
+      onLoad={onLoad}
       onError={() => setFailedUrl(url)}
       style={StyleSheet.absoluteFill}
     />

@@ -33,6 +33,8 @@ interface PagedListProps<Item> {
   getKey?: (item: Item) => string;
   getItemType?: (item: Item) => string;
   header?: ReactNode;
+  /** The key of an item that `header` already draws. */
+  headerItemKey?: string;
   columnCount?: number;
   /** Draws the items as the rows of one rounded group. */
   isGrouped?: boolean;
@@ -49,6 +51,7 @@ export function PagedList<Item>({
   getKey = getItemId,
   getItemType,
   header,
+  headerItemKey,
   columnCount = 1,
   isGrouped,
 }: PagedListProps<Item>): ReactElement {
@@ -57,7 +60,12 @@ export function PagedList<Item>({
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(query.refetch);
   const data = getVisibleData(query);
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(
+    () =>
+      data?.pages.flatMap((page) => page.items).filter((item) => getKey(item) !== headerItemKey) ??
+      [],
+    [data, getKey, headerItemKey],
+  );
   const hasNotice = data !== undefined && (!isOnline || hasRefreshFailed(query));
 
   async function loadNextPage(): Promise<void> {
@@ -79,6 +87,7 @@ export function PagedList<Item>({
     );
   }
 
+  const emptyState = headerItemKey ? null : <StateMessage {...empty} />;
   const pageLoader = query.isFetchNextPageError ? (
     <Button label={t("common.retry")} variant="text" onPress={loadNextPage} />
   ) : (
@@ -106,7 +115,7 @@ export function PagedList<Item>({
           {header}
         </View>
       }
-      ListEmptyComponent={data ? <StateMessage {...empty} /> : <QueryFallback query={query} />}
+      ListEmptyComponent={data ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={
         query.hasNextPage && isOnline ? <View className="py-4">{pageLoader}</View> : null
       }

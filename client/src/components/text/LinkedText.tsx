@@ -1,12 +1,11 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactElement } from "react";
-import { useOverlays } from "../overlays/useOverlays";
 import { splitLinks } from "./splitLinks";
 import { Text } from "./Text";
 import type { TextProps } from "./Text";
+import { useOpenLink } from "./useOpenLink";
 
 export function LinkedText({ text, ...props }: TextProps & { text: string }): ReactElement {
-  const { showError } = useOverlays();
+  const openLink = useOpenLink();
   return (
     <Text {...props}>
       {splitLinks(text).map(({ text: segmentText, url }, index) =>
@@ -17,7 +16,7 @@ export function LinkedText({ text, ...props }: TextProps & { text: string }): Re
             variant={props.variant}
             tone="accent"
             className="underline"
-            onPress={() => void openBrowserAsync(url).catch(showError)}
+            onPress={() => openLink(url)}
           >
             {segmentText}
           </Text>

@@ -78,6 +78,7 @@ export type StatusTone = keyof typeof STATUS_STYLES;
 /** Each weight is a family of its own: Android ignores `fontWeight` for a font loaded at run time. */
 export const FONT_FAMILIES = {
   regular: "Inter_400Regular",
+  italic: "Inter_400Regular_Italic",
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",

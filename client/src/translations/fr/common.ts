@@ -1,4 +1,7 @@
-export const common = {
+import type { common as english } from "../en/common";
+import type { Translation } from "../translation";
+
+export const common: Translation<typeof english> = {
   add: "Ajouter",
   all: "Tout",
   back: "Retour",

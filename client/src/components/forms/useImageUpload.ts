@@ -1,0 +1,60 @@
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+import type { ImagePickerAsset } from "expo-image-picker";
+import { useState } from "react";
+import { getErrorMessage, hasErrorCode } from "../../services/requestError";
+import { useUpload } from "../../services/uploads";
+import type { Upload } from "../../services/uploads";
+
+export interface UploadedImage {
+  id: string;
+  url: string;
+}
+
+export interface ImageUpload extends Omit<Upload, "uploadFile"> {
+  /** Opens the photo library and uploads at most `maxCount` images, in the order chosen. */
+  pickImages: (maxCount: number) => Promise<void>;
+  /** Preview URL per file id, for the images uploaded here. */
+  previewUrls: Record<string, string>;
+  uploadError: string | undefined;
+}
+
+export function useImageUpload(
+  trackUpload: (upload: Promise<void>) => Promise<void>,
+  onUpload: (image: UploadedImage) => void,
+): ImageUpload {
+  const { uploadFile, ...upload } = useUpload();
+  const [previewUrls, setPreviewUrls] = useState<Record<string, string>>({});
+  const [uploadError, setUploadError] = useState<string>();
+
+  async function uploadAssets(assets: ImagePickerAsset[]): Promise<void> {
+    for (const { uri, fileName, mimeType } of assets) {
+      try {
+        const { id, url, thumbnailUrl } = await uploadFile({ uri, name: fileName, mimeType });
+        setPreviewUrls((urls) => ({ ...urls, [id]: thumbnailUrl ?? url }));
+        onUpload({ id, url: thumbnailUrl ?? url });
+      } catch (error) {
+        if (hasErrorCode(error, "cancelled")) return;
+        setUploadError(getErrorMessage(error));
+      }
+    }
+  }
+
+  async function pickImages(maxCount: number): Promise<void> {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      // Otherwise iOS returns HEIC, which the server cannot decode.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    if (!assets) return;
+    setUploadError(undefined);
+    await trackUpload(uploadAssets(assets.slice(0, maxCount)));
+  }
+
+  return { ...upload, pickImages, previewUrls, uploadError };
+}
