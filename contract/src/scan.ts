@@ -18,7 +18,7 @@ export const scanReasonSchema = z.enum([
   "not_ready",
   "membership_expired",
   "membership_revoked",
-  "membership_not_started",
+  "membership_upcoming",
 ]);
 export type ScanReason = z.output<typeof scanReasonSchema>;
 

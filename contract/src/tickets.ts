@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { endReasonSchema } from "./checkout.ts";
 import { idParamsSchema, responseInstantSchema } from "./core/fields.ts";
 import { createPageSchema, pageQuerySchema } from "./core/pagination.ts";
 import { defineRoute } from "./core/route.ts";
@@ -15,16 +16,6 @@ export function isTicketSold(ticket: { status: TicketStatus }): boolean {
   return SOLD_TICKET_STATUSES.includes(ticket.status);
 }
 
-export const voidReasonSchema = z.enum([
-  "expired",
-  "cancelled",
-  "sold_out",
-  "event_cancelled",
-  "staff_refund",
-  "account_deleted",
-]);
-export type VoidReason = z.output<typeof voidReasonSchema>;
-
 /** "Ticket 1 of 2": the rank among the holder's sold tickets for the event. Both are 0 unless sold. */
 export const ticketPositionSchema = z.object({ position: z.int(), holderTicketCount: z.int() });
 
@@ -38,7 +29,7 @@ export const ticketSchema = ticketPositionSchema.extend({
   qrToken: z.string().nullable(),
   status: ticketStatusSchema,
   /** Why the ticket is void or refunded. */
-  voidReason: voidReasonSchema.nullable(),
+  endReason: endReasonSchema.nullable(),
   paidAmount: z.int(),
   usedAt: responseInstantSchema.nullable(),
   scannedBy: z.string().nullable(),

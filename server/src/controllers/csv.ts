@@ -32,12 +32,7 @@ export function formatCsv<Row>(
       escape_formulas: true,
       // Another locale's separator or a bare line feed must not start a cell either.
       quoted_match: /[,;\t\r\n]/,
-      cast: {
-        number: (value) => ({
-          value: String(value).replace(".", separators.decimal),
-          escape_formulas: false,
-        }),
-      },
+      cast: { number: (value) => String(value).replace(".", separators.decimal) },
     },
   );
 }

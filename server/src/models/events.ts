@@ -29,6 +29,8 @@ export const events = pgTable(
     status: text({ enum: ["draft", "published", "cancelled"] })
       .notNull()
       .default("draft"),
+    /** The first publication, which alone is announced. */
+    publishedAt: createInstantColumn(),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [

@@ -39,9 +39,6 @@ export const tickets = pgTable(
     paidAt: createInstantColumn(),
     usedAt: createInstantColumn(),
     scannedBy: uuid().references(() => users.id),
-    /** The last time that a check-in was undone. */
-    revertedAt: createInstantColumn(),
-    revertedBy: uuid().references(() => users.id),
     /** When and why the ticket became void or refunded. */
     endedAt: createInstantColumn(),
     endReason: text().$type<EndReason>(),

@@ -1,0 +1,100 @@
+import { hash } from "node:crypto";
+import type { ScanRequest, scanSchema } from "@foyer/contract/scan";
+import { eq, sql } from "drizzle-orm";
+import type * as z from "zod";
+import type { AppContext } from "../../context.ts";
+import type { Database } from "../../database/connection.ts";
+import { requireRow } from "../../database/errors.ts";
+import { prepareQuery } from "../../database/prepareQuery.ts";
+import { isCheckIn, scans } from "../../models/scans.ts";
+import type { ScanRow } from "../../models/scans.ts";
+import { tickets } from "../../models/tickets.ts";
+import { users } from "../../models/users.ts";
+import type { AuthenticatedUser } from "../auth/sessions.ts";
+import { evaluateToken } from "./evaluation.ts";
+import type { TokenEvaluation } from "./evaluation.ts";
+import { recordScan } from "./recordScan.ts";
+
+type ScanResponse = z.input<typeof scanSchema>;
+
+const selectScan = prepareQuery("select_scan", (database) =>
+  database
+    .select()
+    .from(scans)
+    .where(eq(scans.id, sql.placeholder("id"))),
+);
+
+const selectStaffName = prepareQuery("select_staff_name", (database) =>
+  database
+    .select({ displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId"))),
+);
+
+/** Hashes both into a UUID, so that a `scanId` reused for another token never gets its answer. */
+function deriveScanRowId({ scanId, token }: ScanRequest): string {
+  return hash("sha256", scanId + token).replace(
+    /(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    "$1-$2-$3-$4-$5",
+  );
+}
+
+async function toScanResponse(
+  database: Database,
+  scan: ScanRow,
+  evaluation: TokenEvaluation,
+): Promise<ScanResponse> {
+  const [staff] = scan.usedBy ? await selectStaffName(database, { userId: scan.usedBy }) : [];
+  return {
+    ...evaluation,
+    id: scan.id,
+    result: scan.result,
+    reason: scan.reason ?? undefined,
+    usedAt: isCheckIn(scan) ? scan.scannedAt : (scan.usedAt ?? undefined),
+    usedByName: staff?.displayName,
+  };
+}
+
+/** Answers a scan and checks a valid ticket in. A retry gets the stored answer. */
+export async function scanToken(
+  context: AppContext,
+  staff: Pick<AuthenticatedUser, "id">,
+  request: ScanRequest,
+): Promise<ScanResponse> {
+  const { database, clock } = context;
+  const evaluation = await evaluateToken(context, request);
+  const scan: ScanRow = {
+    ...evaluation.outcome,
+    id: deriveScanRowId(request),
+    eventId: request.eventId ?? evaluation.ticket?.eventId ?? null,
+    ticketId: evaluation.ticket?.id ?? null,
+    orderId: evaluation.order?.id ?? null,
+    membershipId: evaluation.membershipId ?? null,
+    scannedAt: clock.now(),
+    scannedBy: staff.id,
+    revertedAt: null,
+    revertedBy: null,
+  };
+  if (await recordScan(database, scan)) return toScanResponse(database, scan, evaluation);
+
+  const [storedScan] = await selectScan(database, { id: scan.id });
+  if (storedScan) return toScanResponse(database, storedScan, evaluation);
+  // Another scanner or a refund changed the ticket after it was read.
+  return scanToken(context, staff, request);
+}
+
+/** Checks a ticket in without its QR code, under the same rules as a scan. */
+export async function checkInTicket(
+  context: AppContext,
+  staff: Pick<AuthenticatedUser, "id">,
+  ticketId: string,
+  scanId: string,
+): Promise<ScanResponse> {
+  const { token } = requireRow(
+    await context.database
+      .select({ token: tickets.qrToken })
+      .from(tickets)
+      .where(eq(tickets.id, ticketId)),
+  );
+  return scanToken(context, staff, { token, scanId });
+}
