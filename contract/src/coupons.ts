@@ -68,6 +68,8 @@ export const couponInputSchema = couponFieldsSchema.refine(
   isCouponValueInRange,
   createIssue("coupon_percent_too_large", { field: "value" }),
 );
+export type CouponInput = z.input<typeof couponInputSchema>;
+
 export const couponChangesSchema = couponFieldsSchema.partial();
 
 export const couponRoutes = {

@@ -37,6 +37,10 @@ export function getMembershipStatus(
   return today < period.validFrom ? "upcoming" : "active";
 }
 
+export function hasMembershipEnded({ status }: Pick<Membership, "status">): boolean {
+  return status === "expired" || status === "revoked";
+}
+
 export const planGrantSchema = z.object({
   userId: idSchema,
   planId: idSchema,

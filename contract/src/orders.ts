@@ -53,6 +53,10 @@ export function isAwaitingPickup(order: { status: OrderStatus }): boolean {
   return order.status === "paid" || order.status === "ready";
 }
 
+export function isOrderPaid(order: { status: OrderStatus }): boolean {
+  return isAwaitingPickup(order) || order.status === "collected";
+}
+
 export const orderRoutes = {
   list: defineRoute({
     method: "GET",

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { createIdColumn, createInstantColumn } from "./columns.ts";
+import { hubEntries } from "./hubEntries.ts";
 
 export const coupons = pgTable(
   "coupons",
@@ -16,7 +17,7 @@ export const coupons = pgTable(
     /** Includes the uses that pending checkouts have reserved. */
     usedCount: integer().notNull().default(0),
     expiresAt: createInstantColumn().notNull(),
-    partnerId: uuid(),
+    partnerId: uuid().references(() => hubEntries.id, { onDelete: "set null" }),
     isListed: boolean().notNull().default(false),
   },
   (table) => [

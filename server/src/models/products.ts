@@ -15,11 +15,14 @@ export const products = pgTable(
     priceRegular: integer().notNull(),
     stock: integer().notNull(),
     active: boolean().notNull().default(true),
-    searchText: text().generatedAlwaysAs(sql`to_search_text(name)`),
+    /** Also the sort key, so that "Éclair" is listed under E. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`left(to_search_text(name), 200)`),
   },
   (table) => [
-    index("products_name_index").on(table.name, table.id),
-    index("products_category_index").on(table.category, table.name, table.id),
+    index("products_name_index").on(table.searchText, table.id),
+    index("products_category_index").on(table.category, table.searchText, table.id),
     index("products_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
     index("products_image_file_index").on(table.imageFileId),
     check("products_stock_check", sql`stock >= 0`),

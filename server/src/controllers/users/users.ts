@@ -20,7 +20,7 @@ import { assertOtherAdminRemains } from "./lastAdmin.ts";
 
 const USER_KEYSET = {
   direction: "asc",
-  columns: { displayName: users.displayName, id: users.id },
+  columns: { sortName: users.sortName, id: users.id },
 } satisfies Keyset;
 
 export async function listUsers(
