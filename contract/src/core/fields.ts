@@ -2,8 +2,8 @@ import * as z from "zod";
 import { createIssue } from "../errors/validation.ts";
 
 export const MAX_AMOUNT_CENTS = 1_000_000;
-const MIN_YEAR = 1970;
-const MAX_YEAR = 2199;
+export const MIN_YEAR = 1970;
+export const MAX_YEAR = 2199;
 
 /** NUL and unpaired surrogates, which PostgreSQL's text and jsonb types reject. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;

@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute, minutesInHour } from "date-fns/constants";
 
 /** Returns the calendar date (`YYYY-MM-DD`) and wall-clock time (`HH:mm`) of `instant` in `timeZone`. */
 export function toWallClock(instant: Date, timeZone: string): { date: string; time: string } {
@@ -18,4 +18,9 @@ export function toInstant(date: string, time: string, timeZone: string): Date {
 /** Adds `dayCount` days to a calendar date (`YYYY-MM-DD`). No time zone is involved. */
 export function addDaysToDate(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Converts a wall-clock `time` (`HH:mm`) to minutes after 00:00. */
+export function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
