@@ -42,11 +42,11 @@ export type Order = z.output<typeof orderSchema>;
 export const queuedOrderSchema = orderSchema.extend({ displayName: z.string() });
 export type QueuedOrder = z.output<typeof queuedOrderSchema>;
 
-export const queueStatusSchema = orderStatusSchema.extract(["paid", "ready"]);
-export type QueueStatus = z.output<typeof queueStatusSchema>;
+export const orderQueueStatusSchema = orderStatusSchema.extract(["paid", "ready"]);
+export type OrderQueueStatus = z.output<typeof orderQueueStatusSchema>;
 
 export const orderQueueQuerySchema = pageQuerySchema.extend({
-  status: queueStatusSchema.default("paid"),
+  status: orderQueueStatusSchema.default("paid"),
 });
 
 export function isAwaitingPickup(order: { status: OrderStatus }): boolean {

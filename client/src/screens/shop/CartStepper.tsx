@@ -1,0 +1,18 @@
+import { MAX_LINE_QUANTITY } from "@foyer/contract/checkout";
+import type { ReactElement } from "react";
+import { QuantityStepper } from "../../components/controls/QuantityStepper";
+import { setCartQuantity } from "../../services/cart";
+import type { CartLine } from "../../services/cartRules";
+
+/** May pass the stock as last read, which can be out of date. The cart then says what is left. */
+export function CartStepper({ product, qty }: CartLine): ReactElement {
+  return (
+    <QuantityStepper
+      label={product.name}
+      value={qty}
+      min={0}
+      max={MAX_LINE_QUANTITY}
+      onChange={(nextQty) => setCartQuantity(product, nextQty)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FloatingButton } from "../../components/buttons/FloatingButton";
+import { SearchField } from "../../components/controls/SearchField";
+import { Badge } from "../../components/feedback/Badge";
+import { Screen } from "../../components/layout/Screen";
+import { ListRow } from "../../components/lists/ListRow";
+import { PagedList } from "../../components/lists/PagedList";
+import { useFormatters } from "../../formatting/useFormatters";
+import type { ScreenProps } from "../../routes/navigation";
+import { useConsoleProducts } from "../../services/products";
+import { ProductImage } from "../shop/ProductImage";
+import { StockLabel } from "../shop/StockLabel";
+
+export function ConsoleProductsScreen({
+  navigation,
+}: ScreenProps<"ConsoleProducts">): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const [searchText, setSearchText] = useState("");
+  const query = useConsoleProducts(searchText);
+  return (
+    <Screen
+      title={t("shop.products.title")}
+      isScrollable={false}
+      floatingButton={
+        <FloatingButton
+          label={t("shop.products.newTitle")}
+          onPress={() => navigation.navigate("NewProduct")}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        isGrouped
+        header={<SearchField label={t("shop.products.search")} onSearch={setSearchText} />}
+        empty={{
+          icon: "inventory-2",
+          title: t(searchText ? "common.noResults" : "shop.products.empty"),
+          message: t(searchText ? "common.noResultsHint" : "shop.products.emptyHint"),
+        }}
+        renderItem={(product) => (
+          <ListRow
+            leading={<ProductImage product={product} className="h-14 w-14 rounded-xl" />}
+            title={product.name}
+            subtitle={`${formatPrice(product.priceRegular)} · ${t("shop.memberPrice", { price: formatPrice(product.priceMember) })}`}
+            badge={!product.active && <Badge label={t("shop.products.inactive")} />}
+            onPress={() => navigation.navigate("EditProduct", { productId: product.id })}
+          >
+            <StockLabel stock={product.stock} />
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { couponRoutes } from "@foyer/contract/coupons";
+import type { Coupon, CouponInput, WalletCoupon } from "@foyer/contract/coupons";
+import { hubEntryRoutes } from "@foyer/contract/hubEntries";
+import type { HubEntry } from "@foyer/contract/hubEntries";
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import { callApi } from "./api";
+import { useAllItemsQuery, useApiMutation, usePagedQuery } from "./routeHooks";
+import type { PagedQuery } from "./routeHooks";
+import { useEditableQuery } from "./useEditableQuery";
+
+export function useUsableCoupons(): UseQueryResult<WalletCoupon[]> {
+  return useAllItemsQuery(couponRoutes.listUsable, {}, { persistence: "permanent" });
+}
+
+export function useConsoleCoupons(): PagedQuery<Coupon> {
+  return usePagedQuery(couponRoutes.list, {});
+}
+
+export function usePartners(): UseQueryResult<HubEntry[]> {
+  return useAllItemsQuery(hubEntryRoutes.list, { query: { section: "partner" } });
+}
+
+export function useEditableCoupon(id: string): UseQueryResult<Coupon> {
+  return useEditableQuery(couponRoutes.get, { params: { id } });
+}
+
+export function useSaveCoupon(id?: string): UseMutationResult<Coupon, Error, CouponInput> {
+  return useApiMutation(
+    (body) =>
+      id
+        ? callApi(couponRoutes.update, { params: { id }, body })
+        : callApi(couponRoutes.create, { body }),
+    { invalidates: [couponRoutes.list, couponRoutes.listUsable] },
+  );
+}
