@@ -9,6 +9,10 @@ export const hubEntries = pgTable(
     id: createIdColumn(),
     section: text({ enum: ["place", "housing", "partner", "support"] }).notNull(),
     title: text().notNull(),
+    /** The title without case and accents, for ordering. */
+    sortTitle: text()
+      .notNull()
+      .generatedAlwaysAs(sql`left(to_search_text(title), 100)`),
     body: text().notNull().default(""),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -25,7 +29,7 @@ export const hubEntries = pgTable(
   (table) => [
     index("hub_entries_created_index").on(table.createdAt, table.id),
     index("hub_entries_section_created_index").on(table.section, table.createdAt, table.id),
-    index("hub_entries_section_title_index").on(table.section, table.title, table.id),
+    index("hub_entries_section_title_index").on(table.section, table.sortTitle, table.id),
     index("hub_entries_featured_index")
       .on(table.createdAt, table.id)
       .where(sql`${table.featured}`),
