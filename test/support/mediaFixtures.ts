@@ -1,9 +1,12 @@
+import { readdir } from "node:fs/promises";
+import path from "node:path";
 import type { RouteRequest } from "@foyer/contract/core/route";
 import { fileRoutes, UPLOAD_FIELD_NAME } from "@foyer/contract/files";
 import { mediaItemRoutes } from "@foyer/contract/mediaItems";
 import type { ApiClient } from "../../dev/server/apiClient.ts";
 import { generateMagazinePdf } from "../../dev/server/sampleContent/media/magazine.ts";
 import { generateMusicWav } from "../../dev/server/sampleContent/media/music.ts";
+import type { TestServer } from "./testServer.ts";
 
 type ItemFields = Partial<RouteRequest<typeof mediaItemRoutes.create>["body"]>;
 
@@ -62,4 +65,9 @@ export function publishVideo(staff: ApiClient, fields: ItemFields = {}) {
       ...fields,
     },
   });
+}
+
+/** Lists the entries of the media directory's `staging` or `files`, which are file ids. */
+export function listStoredFileIds({ context }: TestServer, directory: "staging" | "files") {
+  return readdir(path.join(context.config.MEDIA_DIRECTORY, directory));
 }
