@@ -1,0 +1,77 @@
+import { eventPeriodSchema } from "@foyer/contract/events";
+import type { EventPeriod, UnionEvent } from "@foyer/contract/events";
+import { useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FloatingButton } from "../../components/buttons/FloatingButton";
+import { SegmentedControl } from "../../components/controls/SegmentedControl";
+import { Cover } from "../../components/graphics/Cover";
+import { Screen } from "../../components/layout/Screen";
+import { ListRow } from "../../components/lists/ListRow";
+import { PagedList } from "../../components/lists/PagedList";
+import { Text } from "../../components/text/Text";
+import { useFormatters } from "../../formatting/useFormatters";
+import type { ScreenProps } from "../../routes/navigation";
+import { useManagedEvents } from "../../services/eventConsole";
+import { EventStatusBadge } from "./EventStatusBadge";
+
+export function ConsoleEventsScreen({ navigation }: ScreenProps<"ConsoleEvents">): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatNumber } = useFormatters();
+  const [period, setPeriod] = useState<EventPeriod>("upcoming");
+  const query = useManagedEvents(period);
+  const periodOptions = eventPeriodSchema.options.map((value) => ({
+    value,
+    label: t(`eventConsole.periods.${value}`),
+  }));
+
+  function renderEvent(event: UnionEvent): ReactElement {
+    return (
+      <ListRow
+        title={event.title}
+        subtitle={formatDateTime(event.startsAt)}
+        leading={<Cover url={event.coverUrl} seed={event.id} className="h-14 w-14 rounded-xl" />}
+        onPress={() => navigation.navigate("EventDashboard", { eventId: event.id })}
+      >
+        <View className="flex-row">
+          {event.status === "published" ? (
+            <Text variant="captionStrong" tone="accent">
+              {t("eventConsole.soldOfCapacity", {
+                sold: formatNumber(event.soldCount),
+                capacity: formatNumber(event.capacity),
+              })}
+            </Text>
+          ) : (
+            <EventStatusBadge status={event.status} />
+          )}
+        </View>
+      </ListRow>
+    );
+  }
+
+  return (
+    <Screen
+      title={t("eventConsole.title")}
+      isScrollable={false}
+      floatingButton={
+        <FloatingButton
+          label={t("eventConsole.form.createTitle")}
+          onPress={() => navigation.navigate("EventForm")}
+        />
+      }
+    >
+      <PagedList
+        isGrouped
+        query={query}
+        header={<SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />}
+        empty={{
+          icon: "confirmation-number",
+          title: t(`eventConsole.empty.${period}`),
+          message: t(`eventConsole.emptyHint.${period}`),
+        }}
+        renderItem={renderEvent}
+      />
+    </Screen>
+  );
+}
