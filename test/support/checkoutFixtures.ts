@@ -14,7 +14,7 @@ import { addHours } from "date-fns/addHours";
 import { eq } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { ApiClient, UserClient } from "../../dev/server/apiClient.ts";
-import { completePurchase } from "../../dev/server/purchases.ts";
+import { completePurchase, payCheckout } from "../../dev/server/purchases.ts";
 import type { TestServer } from "./testServer.ts";
 
 /** Inserts a published event that is on sale and starts in a week. */
@@ -117,6 +117,31 @@ export async function readRow<Table extends PgTable & { id: PgColumn }>(
 export async function buyTicket(server: TestServer, client: ApiClient, eventId: string) {
   const { ticketIds } = await completePurchase(client, { kind: "ticket", eventId });
   return readRow(server, tickets, ticketIds[0]);
+}
+
+/** Returns an event, the request for one of its tickets, and a new student. */
+export async function setUpSale(
+  server: TestServer,
+  overrides?: Partial<typeof events.$inferInsert>,
+) {
+  const event = await insertEvent(server, overrides);
+  const body = { kind: "ticket", eventId: event.id } as const;
+  return { event, body, buyer: await server.createUser() };
+}
+
+/** Checks each buyer out in turn and captures the payments, then confirms them all at once. */
+export async function raceConfirmations(
+  server: TestServer,
+  purchases: [ApiClient, CheckoutRequest][],
+) {
+  const confirmations = [];
+  for (const [buyer, request] of purchases) {
+    const checkout = await startCheckout(buyer, request);
+    await payCheckout(buyer, checkout, { deliverWebhook: false });
+    confirmations.push(() => confirmCheckout(buyer, checkout));
+  }
+  server.paymentGateway.synchronizeCalls("getCapturedAmount", purchases.length);
+  return Promise.all(confirmations.map((sendConfirmation) => sendConfirmation()));
 }
 
 export function createUsers(server: TestServer, userCount: number) {

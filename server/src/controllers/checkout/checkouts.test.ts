@@ -9,10 +9,10 @@ import {
   cancelCheckout,
   confirmCheckout,
   insertCoupon,
-  insertEvent,
   readMail,
   readPayment,
   readRow,
+  setUpSale,
   startCheckout,
 } from "../../../../test/support/checkoutFixtures.ts";
 import { setUpAuditedServer } from "../../../../test/support/moneyInvariants.ts";
@@ -22,15 +22,9 @@ import { tickets } from "../../models/tickets.ts";
 
 const server = setUpAuditedServer();
 
-async function setUpSale(overrides?: Parameters<typeof insertEvent>[1]) {
-  const event = await insertEvent(server, overrides);
-  const body = { kind: "ticket", eventId: event.id } as const;
-  return { event, body, buyer: await server.createUser() };
-}
-
 describe("quoteCheckout", () => {
   it("uses priceMember for a member, priceRegular otherwise, and reserves nothing", async () => {
-    const { event, body, buyer } = await setUpSale();
+    const { event, body, buyer } = await setUpSale(server);
     const member = await server.createUser("member");
     expect(await member.callRoute(checkoutRoutes.quote, { body })).toEqual({
       lines: [
@@ -61,12 +55,12 @@ describe("createCheckout", () => {
     ["sales_closed", { salesCloseAt: new Date() }],
     ["members_only", { membersOnly: true }],
   ] as const)("refuses with %s", async (code, overrides) => {
-    const { body, buyer } = await setUpSale(overrides);
+    const { body, buyer } = await setUpSale(server, overrides);
     await expectApiError(buyer.sendRequest(checkoutRoutes.create, { body }), code);
   });
 
   it("returns the pending checkout for a repeat, with its expiresAt and prices", async () => {
-    const { event, body, buyer } = await setUpSale();
+    const { event, body, buyer } = await setUpSale(server);
     const checkout = await startCheckout(buyer, body);
     await server.advanceClock(120);
     await server.database
@@ -84,7 +78,7 @@ describe("createCheckout", () => {
   });
 
   it("creates one checkout for concurrent identical requests", async () => {
-    const { event, body, buyer } = await setUpSale();
+    const { event, body, buyer } = await setUpSale(server);
     server.paymentGateway.synchronizeCalls("createPayment", 6);
     const results = await Promise.all(Array.from({ length: 6 }, () => startCheckout(buyer, body)));
     expect(new Set(results.map((checkout) => checkout.clientSecret)).size).toBe(1);
@@ -92,7 +86,7 @@ describe("createCheckout", () => {
   });
 
   it("replaces the pending checkout for a changed request, unless that is refused", async () => {
-    const { body, buyer } = await setUpSale({ capacity: 1 });
+    const { body, buyer } = await setUpSale(server, { capacity: 1 });
     const { code } = await insertCoupon(server);
     const first = await startCheckout(buyer, body);
     await expectApiError(
@@ -107,7 +101,7 @@ describe("createCheckout", () => {
   });
 
   it("confirms a pending checkout that is already captured instead of replacing it", async () => {
-    const { body, buyer } = await setUpSale();
+    const { body, buyer } = await setUpSale(server);
     const { code: couponCode } = await insertCoupon(server);
     const checkout = await startCheckout(buyer, body);
     await payCheckout(buyer, checkout, { deliverWebhook: false });
@@ -119,7 +113,7 @@ describe("createCheckout", () => {
   });
 
   it("starts a new checkout when the repeated one is overdue", async () => {
-    const { body, buyer } = await setUpSale({ capacity: 1 });
+    const { body, buyer } = await setUpSale(server, { capacity: 1 });
     const first = await startCheckout(buyer, body);
     server.clock.advanceSeconds(600);
     const second = await startCheckout(buyer, body);
@@ -129,7 +123,7 @@ describe("createCheckout", () => {
   });
 
   it("gives each ticket its own qrToken and share of the total, up to maxTicketsPerUser", async () => {
-    const { body, buyer } = await setUpSale({ maxTicketsPerUser: 4 });
+    const { body, buyer } = await setUpSale(server, { maxTicketsPerUser: 4 });
     const { code: couponCode } = await insertCoupon(server, { kind: "amount", value: 100 });
     const { ticketIds } = await completePurchase(buyer, { ...body, qty: 3, couponCode });
     const rows = await Promise.all(ticketIds.map((id) => readRow(server, tickets, id)));
@@ -145,7 +139,7 @@ describe("createCheckout", () => {
   });
 
   it("keeps maxTicketsPerUser when a ticket is bought during another request's gateway call", async () => {
-    const { event, body, buyer } = await setUpSale();
+    const { event, body, buyer } = await setUpSale(server);
     server.paymentGateway.interceptors.createPayment = async (invoke) => {
       server.paymentGateway.interceptors = {};
       await buyTicket(server, buyer, event.id);
@@ -158,7 +152,7 @@ describe("createCheckout", () => {
   });
 
   it("skips the gateway when total is 0", async () => {
-    const { body, buyer } = await setUpSale({ priceRegular: 0 });
+    const { body, buyer } = await setUpSale(server, { priceRegular: 0 });
     const checkout = await startCheckout(buyer, body);
     expect(checkout).toMatchObject({ status: "paid", clientSecret: null, paymentUrl: null });
     expect(await confirmCheckout(buyer, checkout)).toEqual(checkout);
@@ -168,7 +162,7 @@ describe("createCheckout", () => {
 
 describe("listPendingCheckouts", () => {
   it("returns what resumes the caller's checkout, and nothing to another user", async () => {
-    const { body, buyer } = await setUpSale({ maxTicketsPerUser: 2 });
+    const { body, buyer } = await setUpSale(server, { maxTicketsPerUser: 2 });
     const checkout = await startCheckout(buyer, { ...body, qty: 2 });
     expect((await buyer.callRoute(checkoutRoutes.listPending)).items).toEqual([checkout]);
     expect(await startCheckout(buyer, toCheckoutRequest(checkout))).toEqual(checkout);
@@ -183,7 +177,7 @@ describe("listPendingCheckouts", () => {
 
 describe("cancelCheckout", () => {
   it("releases the reservation once when called twice", async () => {
-    const { event, body, buyer } = await setUpSale();
+    const { event, body, buyer } = await setUpSale(server);
     await startCheckout(await server.createUser(), body);
     const checkout = await startCheckout(buyer, body);
     server.paymentGateway.synchronizeCalls("getCapturedAmount", 2);
@@ -197,7 +191,7 @@ describe("cancelCheckout", () => {
   });
 
   it("returns paid when the payment was captured first", async () => {
-    const { body, buyer } = await setUpSale();
+    const { body, buyer } = await setUpSale(server);
     const checkout = await startCheckout(buyer, body);
     await payCheckout(buyer, checkout, { deliverWebhook: false });
     expect(await cancelCheckout(buyer, checkout)).toMatchObject({ status: "paid" });
