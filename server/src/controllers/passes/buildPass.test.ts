@@ -1,11 +1,11 @@
-import { hash, randomUUID, verify } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import forge from "node-forge";
 import { describe, expect, it } from "vitest";
 import { generatePassCertificates } from "../../../../dev/server/passCertificates.ts";
 import { setUpTestServer } from "../../../../test/support/apiTest.ts";
 import { readPass } from "../../../../test/support/passFixtures.ts";
+import { expectSignedPass } from "../../../../test/support/passSignature.ts";
 import { readPassCertificates } from "../../adapters/passCertificates.ts";
 import { buildPass } from "./buildPass.ts";
 import type { PassContent } from "./content.ts";
@@ -42,28 +42,8 @@ describe("buildPass", () => {
 
   it("signs a manifest that covers every file", async () => {
     const { files } = readPass(await buildPass(server.context, CONTENT, "en"));
-    const { "manifest.json": manifest, signature, ...signedFiles } = files;
-    const digests = Object.entries(signedFiles).map(([name, bytes]) => [name, hash("sha1", bytes)]);
-    expect(Object.keys(signedFiles)).toContain("icon@2x.png");
-    expect(JSON.parse(Buffer.from(manifest).toString())).toEqual(Object.fromEntries(digests));
-
-    const { asn1, pkcs7, pki } = forge;
-    const { rawCapture } = pkcs7.messageFromAsn1(
-      asn1.fromDer(Buffer.from(signature).toString("binary")),
-    );
-    const algorithm = pki.oids[asn1.derToOid(rawCapture.digestAlgorithm)];
-    const attributeSet = asn1.create(
-      asn1.Class.UNIVERSAL,
-      asn1.Type.SET,
-      true,
-      rawCapture.authenticatedAttributes,
-    );
-    const attributes = Buffer.from(asn1.toDer(attributeSet).getBytes(), "binary");
-    const { signerCert } = server.context.passCertificates!;
-    expect(attributes.includes(hash(algorithm, manifest, "buffer"))).toBe(true);
-    expect(
-      verify(algorithm, attributes, signerCert, Buffer.from(rawCapture.signature, "binary")),
-    ).toBe(true);
+    expect(Object.keys(files)).toContain("icon@2x.png");
+    expectSignedPass(files, server.context.passCertificates!.signerCert);
   });
 
   it("throws passes_unavailable without certificates", async () => {

@@ -1,0 +1,72 @@
+import type { MediaItemSummary } from "@foyer/contract/mediaItems";
+import { useState } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FloatingButton } from "../../components/buttons/FloatingButton";
+import { SearchField } from "../../components/controls/SearchField";
+import { Badge } from "../../components/feedback/Badge";
+import { Screen } from "../../components/layout/Screen";
+import { ListRow } from "../../components/lists/ListRow";
+import { PagedList } from "../../components/lists/PagedList";
+import { useFormatters } from "../../formatting/useFormatters";
+import type { ScreenProps } from "../../routes/navigation";
+import { useConsoleMediaItems } from "../../services/mediaConsole/items";
+import { ItemCover } from "../media/ItemCover";
+
+export function ConsoleMediaScreen({ navigation }: ScreenProps<"ConsoleMedia">): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatShortDate } = useFormatters();
+  const [searchText, setSearchText] = useState("");
+  const query = useConsoleMediaItems(searchText);
+
+  function renderRow(item: MediaItemSummary): ReactElement {
+    const formatPublishedAt = item.isScheduled ? formatDateTime : formatShortDate;
+    return (
+      <ListRow
+        title={item.title}
+        subtitle={`${t(`media.typeNames.${item.type}`)} · ${formatPublishedAt(item.publishedAt)}`}
+        leading={<ItemCover item={item} className="h-14 w-14 rounded-xl" />}
+        onPress={() => navigation.navigate("MediaItemForm", { itemId: item.id })}
+      >
+        {(item.isScheduled || item.featured) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {item.isScheduled && (
+              <Badge tone="warning" icon="schedule" label={t("mediaConsole.scheduled")} />
+            )}
+            {item.featured && <Badge tone="accent" label={t("mediaConsole.fields.featured")} />}
+          </View>
+        )}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Screen
+      title={t("mediaConsole.title")}
+      isScrollable={false}
+      floatingButton={
+        <FloatingButton
+          label={t("mediaConsole.create")}
+          onPress={() => navigation.navigate("MediaItemForm")}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        isGrouped
+        header={<SearchField label={t("mediaConsole.search")} onSearch={setSearchText} />}
+        empty={
+          searchText
+            ? { icon: "search", title: t("common.noResults"), message: t("common.noResultsHint") }
+            : {
+                icon: "play-circle",
+                title: t("mediaConsole.empty"),
+                message: t("mediaConsole.emptyHint"),
+              }
+        }
+        renderItem={renderRow}
+      />
+    </Screen>
+  );
+}
