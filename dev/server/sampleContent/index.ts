@@ -49,6 +49,23 @@ function toSampleEmail(displayName: string): string {
   return `${localPart}@${DEV_EMAIL_DOMAIN}`;
 }
 
+/** Creates two more students per sample student, by pairing first names with other surnames. */
+function createTicketBuyers(app: FastifyInstance): Promise<UserClient[]> {
+  const displayNames = [5, 11].flatMap((offset) =>
+    STUDENT_NAMES.map((name, index) => {
+      const [firstName] = STUDENT_NAMES.at(index - offset)?.split(" ") ?? [];
+      return `${firstName}${name.slice(name.indexOf(" "))}`;
+    }),
+  );
+  return Promise.all(
+    displayNames.map(async (displayName) => {
+      const email = toSampleEmail(displayName);
+      await insertUser(app.context, "student", { email, displayName });
+      return createUserClient(app, email);
+    }),
+  );
+}
+
 /** Creates the sample content through the API. The first student's account marks it as loaded. */
 export async function loadSampleContent(
   app: FastifyInstance,
@@ -71,6 +88,7 @@ export async function loadSampleContent(
   const sample: SampleContext = {
     context: app.context,
     students,
+    ticketBuyers: await createTicketBuyers(app),
     student: await createUserClient(app, getTestLoginEmail("student")),
     member: await createUserClient(app, getTestLoginEmail("member")),
     editor: await createUserClient(app, getTestLoginEmail("editor")),

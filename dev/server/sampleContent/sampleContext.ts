@@ -7,7 +7,10 @@ import type { UserClient } from "../apiClient.ts";
 /** A client for each test login and for each sample student. */
 export interface SampleContext extends Record<Role, UserClient> {
   context: AppContext;
+  /** Those at an even index are members. */
   students: UserClient[];
+  /** Further students, who only fill the events. */
+  ticketBuyers: UserClient[];
 }
 
 /** Returns the school's date `dayOffset` days from today. */
