@@ -1,0 +1,1 @@
+// Stands in for global.css, which Jest cannot parse.

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ErrorBoundary } from "../components/feedback/ErrorBoundary";
+import type { IconName } from "../components/graphics/Icon";
+import { TabBar } from "../components/layout/TabBar";
+import { CalendarScreen } from "../screens/calendar/CalendarScreen";
+import { EventsScreen } from "../screens/events/EventsScreen";
+import { FeedScreen } from "../screens/feed/FeedScreen";
+import { MiniPlayer } from "../screens/media/MiniPlayer";
+import { MoreScreen } from "../screens/more/MoreScreen";
+import { ShopScreen } from "../screens/shop/ShopScreen";
+import type { TabParams } from "./navigation";
+import { useNotificationTaps } from "./useNotificationTaps";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[] = [
+  { name: "Feed", icon: "dynamic-feed", component: FeedScreen },
+  { name: "Events", icon: "confirmation-number", component: EventsScreen },
+  { name: "Shop", icon: "storefront", component: ShopScreen },
+  { name: "Calendar", icon: "calendar-month", component: CalendarScreen },
+  { name: "More", icon: "menu", component: MoreScreen },
+];
+
+export const TAB_PATHS = Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()]));
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const tabs = TABS.map(({ name, icon }) => ({ name, icon, label: t(`navigation.tabs.${name}`) }));
+  useNotificationTaps();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary header="none">{children}</ErrorBoundary>}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <TabBar {...props} tabs={tabs} />
+        </>
+      )}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { create } from "zustand";
+
+/** A smaller difference is network jitter, and following it would make countdowns stutter. */
+const MAX_DRIFT_MS = 1000;
+
+const useClockOffsetMs = create<number>(() => 0);
+
+export function recordServerTime(serverTimeMs: number): void {
+  const offsetMs = serverTimeMs - Date.now();
+  if (Math.abs(offsetMs - useClockOffsetMs.getState()) > MAX_DRIFT_MS) {
+    useClockOffsetMs.setState(offsetMs);
+  }
+}
+
+/** Returns the server's time in epoch milliseconds; the device's until a response has arrived. */
+export function getServerTime(): number {
+  return Date.now() + useClockOffsetMs.getState();
+}
+
+/** Returns the server's time in epoch milliseconds, and renders again every `intervalMs`. */
+export function useServerTime(intervalMs = 1000): number {
+  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setDeviceTimeMs(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return deviceTimeMs + useClockOffsetMs();
+}
