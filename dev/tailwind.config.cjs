@@ -1,0 +1,7 @@
+const path = require("node:path");
+const clientConfig = require("@foyer/client/tailwind.config");
+
+module.exports = {
+  ...clientConfig,
+  content: [...clientConfig.content, path.join(__dirname, "client/**/*.tsx")],
+};
