@@ -35,6 +35,7 @@ export default defineConfig(
     "**/.expo/",
     "**/test-results/",
     "client/{ios,android}/",
+    "dev/public/vendor/",
   ]),
   javascript.configs.recommended,
   {

@@ -283,7 +283,7 @@ CREATE TABLE "products" (
 	"price_regular" integer NOT NULL,
 	"stock" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (to_search_text(name)) STORED,
+	"search_text" text GENERATED ALWAYS AS (left(to_search_text(name), 200)) STORED NOT NULL,
 	CONSTRAINT "products_stock_check" CHECK (stock >= 0)
 );
 --> statement-breakpoint
@@ -417,6 +417,7 @@ ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_coupon_id_coupons_id_fk" FOREI
 ALTER TABLE "class_imports" ADD CONSTRAINT "class_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_sessions" ADD CONSTRAINT "imported_sessions_import_id_class_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."class_imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_sessions" ADD CONSTRAINT "class_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_partner_id_hub_entries_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."hub_entries"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_cover_file_id_files_id_fk" FOREIGN KEY ("cover_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hub_entries" ADD CONSTRAINT "hub_entries_cover_file_id_files_id_fk" FOREIGN KEY ("cover_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,8 +508,8 @@ CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id");--> state
 CREATE INDEX "posts_association_index" ON "posts" USING btree ("association_id");--> statement-breakpoint
 CREATE INDEX "votes_user_index" ON "votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "votes_option_index" ON "votes" USING btree ("option_id");--> statement-breakpoint
-CREATE INDEX "products_name_index" ON "products" USING btree ("name","id");--> statement-breakpoint
-CREATE INDEX "products_category_index" ON "products" USING btree ("category","name","id");--> statement-breakpoint
+CREATE INDEX "products_name_index" ON "products" USING btree ("search_text","id");--> statement-breakpoint
+CREATE INDEX "products_category_index" ON "products" USING btree ("category","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_search_index" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "products_image_file_index" ON "products" USING btree ("image_file_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
@@ -531,7 +532,7 @@ CREATE UNIQUE INDEX "tickets_sequence_number_unique" ON "tickets" USING btree ("
 CREATE INDEX "tickets_user_index" ON "tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id","status");--> statement-breakpoint
 CREATE INDEX "tickets_checkout_index" ON "tickets" USING btree ("checkout_id");--> statement-breakpoint
-CREATE INDEX "users_display_name_index" ON "users" USING btree ("display_name","id");--> statement-breakpoint
+CREATE INDEX "users_sort_name_index" ON "users" USING btree ("sort_name","id");--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_assigned_roles_index" ON "users" USING gin ("assigned_roles");--> statement-breakpoint
 CREATE INDEX "users_association_ids_index" ON "users" USING gin ("association_ids");--> statement-breakpoint

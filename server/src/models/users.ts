@@ -31,7 +31,7 @@ export const users = pgTable(
     deletedAt: createInstantColumn(),
   },
   (table) => [
-    index("users_display_name_index").on(table.displayName, table.id),
+    index("users_sort_name_index").on(table.sortName, table.id),
     index("users_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
     index("users_assigned_roles_index").using("gin", table.assignedRoles),
     index("users_association_ids_index").using("gin", table.associationIds),
