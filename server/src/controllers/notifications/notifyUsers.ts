@@ -1,14 +1,12 @@
-import type { Localized } from "@foyer/contract/core/language";
-import type { NotificationTopic } from "@foyer/contract/notifications";
 import type { Database } from "../../database/connection.ts";
+import { enqueueJobs } from "../../jobs/queue.ts";
 import { enqueueUserMail } from "../mail.ts";
+import { enqueuePushBatches } from "./pushes.ts";
+import type { Push } from "./pushes.ts";
 
-export interface Notification {
-  topic: NotificationTopic;
+export interface Notification extends Push {
   /** User ids, or every user. */
   recipients: string[] | "all";
-  /** Stored with the job, so it must hold no name or address. */
-  content: Localized<{ title: string; body: string }>;
   /** A notice that must not be missed also goes by e-mail, whatever the user's topic switches. */
   isEssential?: boolean;
 }
@@ -16,9 +14,14 @@ export interface Notification {
 /** Queues a notification. Pass the transaction that causes it, so that both commit or neither. */
 export async function notifyUsers(
   database: Database,
-  { recipients, content, isEssential }: Notification,
+  { topic, recipients, content, isEssential }: Notification,
 ): Promise<void> {
-  if (isEssential && recipients !== "all") {
+  if (recipients === "all") {
+    await enqueueJobs(database, "broadcastPush", [{ topic, content }]);
+    return;
+  }
+  await enqueuePushBatches(database, { topic, content }, recipients);
+  if (isEssential) {
     await enqueueUserMail(database, recipients, {
       en: { subject: content.en.title, text: content.en.body },
       fr: { subject: content.fr.title, text: content.fr.body },
