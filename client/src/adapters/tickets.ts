@@ -1,5 +1,6 @@
 import { PAYMENT_RETURN_URL } from "@foyer/contract/payments";
 import { openAuthSessionAsync } from "expo-web-browser";
+import { Share } from "react-native";
 import { maximizeBrightness } from "./brightness";
 
 export interface PaymentSheet {
@@ -11,10 +12,12 @@ export interface TicketsAdapters {
   paymentSheet: PaymentSheet;
   /** Returns the function that restores the previous brightness. */
   maximizeBrightness: () => () => void;
+  shareText: (message: string) => Promise<unknown>;
 }
 
 export const nativeTicketsAdapters: TicketsAdapters = {
   maximizeBrightness,
+  shareText: (message) => Share.share({ message }),
   paymentSheet: {
     async presentPage(paymentUrl) {
       // An ephemeral session skips the iOS prompt that asks to "sign in" to the site.

@@ -1,3 +1,4 @@
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createInstance } from "i18next";
 import { common as englishCommon } from "../translations/en/common";
 import { common as frenchCommon } from "../translations/fr/common";
@@ -22,8 +23,8 @@ function createFormatters(language, timeZone = "Europe/Paris") {
 const english = createFormatters("en");
 const french = createFormatters("fr");
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-22T17:42:00Z") }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers({ now: new Date("2027-01-22T17:42:00Z") }));
+afterEach(() => vi.useRealTimers());
 
 test("formats an instant in the school's time zone", () => {
   expect(english.formatDateTime("2027-01-22T20:00:00Z")).toBe("Fri 22 Jan · 21:00");

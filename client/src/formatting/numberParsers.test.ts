@@ -1,3 +1,4 @@
+import { describe, expect, test } from "vitest";
 import { parseInteger, parseMoney } from "./numberParsers";
 
 describe("parseMoney", () => {

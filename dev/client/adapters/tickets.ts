@@ -38,6 +38,7 @@ function presentPage(paymentUrl: string): Promise<void> {
 
 export const browserTicketsAdapters: TicketsAdapters = {
   paymentSheet: { presentPage },
+  shareText: async (message) => window.prompt(i18n.t("common.share"), message),
   // A web page has no access to the screen's brightness.
   maximizeBrightness: () => () => undefined,
 };

@@ -1,5 +1,5 @@
 import type { FetchStatus } from "@tanstack/react-query";
-import { RequestError } from "../../services/requestError";
+import { hasErrorCode } from "../../services/requestError";
 
 /** The part of a TanStack Query result that the screen states read. */
 export interface QueryState<Data> {
@@ -11,9 +11,9 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Whether the server answered that the resource is deleted or closed to this user. */
+/** Whether the API itself, not a proxy, answered that the resource is deleted or forbidden. */
 export function isUnavailableError(error: unknown): boolean {
-  return error instanceof RequestError && (error.status === 403 || error.status === 404);
+  return hasErrorCode(error, "not_found", "forbidden");
 }
 
 /** Cached data outlives every failed refresh, except one that says the resource is unavailable. */

@@ -66,7 +66,6 @@ export function PagedList<Item>({
       [],
     [data, getKey, headerItemKey],
   );
-  const hasNotice = data !== undefined && (!isOnline || hasRefreshFailed(query));
 
   async function loadNextPage(): Promise<void> {
     if (!query.hasNextPage) return;
@@ -110,9 +109,16 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       onEndReached={() => void loadNextPage()}
       ListHeaderComponent={
-        <View className={`gap-3 px-1.5 ${header || hasNotice ? "pb-3" : ""}`}>
-          {hasNotice && <OfflineNotice updatedAt={query.dataUpdatedAt} hasRefreshFailed />}
+        <View className="gap-3 px-1.5">
+          {data && (
+            <OfflineNotice
+              updatedAt={query.dataUpdatedAt}
+              hasRefreshFailed={hasRefreshFailed(query)}
+            />
+          )}
           {header}
+          {/* Adds a last gap, but only when something above is drawn. */}
+          <View />
         </View>
       }
       ListEmptyComponent={data ? emptyState : <QueryFallback query={query} />}

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { registerSignOutCleanup } from "../../services/signOutCleanup";
 import type { ActionMenuOptions, ConfirmationOptions } from "./useOverlays";
 
 export interface ToastContent {
@@ -32,3 +33,5 @@ export function dismissDialog(): boolean {
   useOverlayStore.setState({ menu: null });
   return confirmation !== null || menu !== null;
 }
+
+registerSignOutCleanup(() => void dismissDialog());

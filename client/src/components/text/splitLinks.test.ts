@@ -1,3 +1,4 @@
+import { expect, test } from "vitest";
 import { splitLinks } from "./splitLinks";
 
 test.each([

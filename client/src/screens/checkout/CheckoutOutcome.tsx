@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Spinner } from "../../components/feedback/Spinner";
 import { StateMessage } from "../../components/feedback/StateMessage";
-import { useFormatters } from "../../formatting/useFormatters";
 import { useAppNavigation } from "../../routes/navigation";
 import type { CheckoutSession } from "../../services/checkout/useCheckout";
 import { getErrorMessage, RequestError } from "../../services/requestError";
@@ -12,22 +11,20 @@ function isRefusal(error: unknown): boolean {
   return error instanceof RequestError && error.status >= 400 && error.status < 500;
 }
 
-/** Stands in for the checkout's lines while it loads, when it is refused, and after it has ended. */
+/** Replaces the checkout's lines while it loads, when it is refused, and after it has ended. */
 export function CheckoutOutcome({ session }: { session: CheckoutSession }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatMoney } = useFormatters();
   const { checkout, phase, error, startCheckout } = session;
   const closeAction = { label: t("common.close"), onPress: () => navigation.goBack() };
   const reason = t(`tickets.endReasons.${checkout?.endReason ?? "expired"}`);
 
-  if (checkout && phase === "refunded") {
-    const hint = t("tickets.checkout.refundedHint", { amount: formatMoney(checkout.total) });
+  if (phase === "refunded") {
     return (
       <StateMessage
         icon="currency-exchange"
         title={t("tickets.checkout.refunded")}
-        message={`${reason} ${hint}`}
+        message={`${reason} ${t("tickets.checkout.refundedHint")}`}
         action={closeAction}
       />
     );

@@ -97,8 +97,10 @@ export function createCheckoutFlow(
   }
 
   async function changeCoupon(couponCode: string | null): Promise<void> {
-    const { checkout } = store.getState();
-    if (checkout && checkout.status !== "pending") return;
+    const { checkout, paymentAttempt } = store.getState();
+    // Replacing a checkout that a slow bank has just paid would charge the buyer twice.
+    if (checkout && paymentAttempt !== "none") await verifyPayment(checkout);
+    if (checkout && store.getState().checkout?.status !== "pending") return;
     const body = { ...request, couponCode };
     const quote = await callApi(checkoutRoutes.quote, { body });
     const replacement =

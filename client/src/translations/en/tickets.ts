@@ -69,7 +69,7 @@ export const tickets = {
     cancelled: "Purchase cancelled",
     refunded: "Your payment is refunded",
     expiredHint: "If it arrives later, it is refunded automatically.",
-    refundedHint: "{{amount}} goes back to your card, which can take a few days.",
+    refundedHint: "The full amount goes back to your card, which can take a few days.",
   },
   ticket: {
     title: "Ticket",

@@ -72,8 +72,7 @@ export const tickets: Translation<typeof english> = {
     cancelled: "Achat annulé",
     refunded: "Votre paiement est remboursé",
     expiredHint: "S'il arrive plus tard, il est remboursé automatiquement.",
-    refundedHint:
-      "La somme de {{amount}} revient sur votre carte, ce qui peut prendre quelques jours.",
+    refundedHint: "La totalité revient sur votre carte, ce qui peut prendre quelques jours.",
   },
   ticket: {
     title: "Billet",
