@@ -19,7 +19,7 @@ export function BrowserMapView({
   const styleName = isDark ? "dark-v11" : "streets-v12";
 
   return (
-    <div style={{ position: "absolute", inset: 0 }} onError={onError}>
+    <div style={{ position: "absolute", inset: 0 }} onErrorCapture={onError}>
       <TileMap
         center={[camera.lat, camera.lng]}
         zoom={camera.zoom + ZOOM_OFFSET}

@@ -49,7 +49,7 @@ export function HubEntryCard({ entry, hasSectionLabel }: HubEntryCardProps): Rea
             {entry.body}
           </Text>
         )}
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
           {rentLabel && <Text variant="label">{rentLabel}</Text>}
           {couponCount > 0 && (
             <Badge

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "../../../adapters/useAdapters";
 import { IconButton } from "../../../components/buttons/IconButton";
-import { Avatar } from "../../../components/graphics/Avatar";
 import { ListGroup } from "../../../components/lists/ListGroup";
 import { ListRow } from "../../../components/lists/ListRow";
 import { useCurrentUser } from "../../../providers/session";
@@ -17,7 +16,6 @@ export function ParticipantList({ participants }: Pick<Carpool, "participants">)
       {participants.map(({ id, displayName, email }) => (
         <ListRow
           key={id}
-          leading={<Avatar name={displayName} />}
           title={id === user.id ? t("hub.carpools.you") : displayName}
           subtitle={email}
           trailing={
