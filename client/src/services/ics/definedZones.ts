@@ -1,3 +1,4 @@
+import type { OffsetLookup } from "@foyer/contract/core/time";
 import { millisecondsInSecond } from "date-fns/constants";
 import ICAL from "ical.js";
 import { listProperties, readText } from "./components";
@@ -5,7 +6,6 @@ import type { IcsComponent } from "./components";
 import { iterateRule, parseRule } from "./recurrenceRules";
 import type { IterationBudget } from "./recurrenceRules";
 import { parseTime, toEpochMs } from "./times";
-import type { OffsetLookup } from "./times";
 
 interface Transition {
   epochMs: number;

@@ -1,3 +1,4 @@
+import type { OffsetLookup } from "@foyer/contract/core/time";
 import { daysInWeek, millisecondsInDay, millisecondsInSecond } from "date-fns/constants";
 import ICAL from "ical.js";
 import { listProperties, readText } from "./components";
@@ -6,7 +7,7 @@ import { IcsImportError } from "./IcsImportError";
 import { parseRule } from "./recurrenceRules";
 import type { RecurrenceRule } from "./recurrenceRules";
 import { convertToZone, getDayIndex, parseTime, shiftTime } from "./times";
-import type { IcsTime, OffsetLookup } from "./times";
+import type { IcsTime } from "./times";
 import type { ZoneResolver } from "./zoneResolver";
 
 /** `wallClockMs` follows the clock across a daylight-saving change; `exactMs` is elapsed time. */

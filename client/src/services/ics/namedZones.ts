@@ -1,9 +1,9 @@
-import { toWallClock } from "@foyer/contract/core/time";
+import { getZoneOffsetMs } from "@foyer/contract/core/time";
+import type { OffsetLookup } from "@foyer/contract/core/time";
 import zoneKeywords from "cldr-bcp47/bcp47/timezone.json";
 import windowsZones from "cldr-core/supplemental/windowsZones.json";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
 import { getDayIndex, MAX_TIME_MS, MIN_TIME_MS } from "./times";
-import type { OffsetLookup } from "./times";
 
 const MAX_NAME_SEGMENTS = 3;
 
@@ -48,14 +48,9 @@ export function findIanaZone(tzid: string): string | undefined {
 export function createIanaZone(timeZone: string): OffsetLookup {
   const offsetsByDayIndex = new Map<number, number>();
 
-  function computeOffset(epochMs: number): number {
-    const minuteMs = Math.floor(epochMs / millisecondsInMinute) * millisecondsInMinute;
-    const { date, time } = toWallClock(new Date(minuteMs), timeZone);
-    return Date.parse(`${date}T${time}:00Z`) - minuteMs;
-  }
-
   function getDayOffset(dayIndex: number): number {
-    const offset = offsetsByDayIndex.get(dayIndex) ?? computeOffset(dayIndex * millisecondsInDay);
+    const offset =
+      offsetsByDayIndex.get(dayIndex) ?? getZoneOffsetMs(timeZone, dayIndex * millisecondsInDay);
     offsetsByDayIndex.set(dayIndex, offset);
     return offset;
   }
@@ -63,6 +58,6 @@ export function createIanaZone(timeZone: string): OffsetLookup {
   return (epochMs) => {
     const dayIndex = getDayIndex(Math.min(Math.max(epochMs, MIN_TIME_MS), MAX_TIME_MS));
     const offset = getDayOffset(dayIndex);
-    return offset === getDayOffset(dayIndex + 1) ? offset : computeOffset(epochMs);
+    return offset === getDayOffset(dayIndex + 1) ? offset : getZoneOffsetMs(timeZone, epochMs);
   };
 }

@@ -42,6 +42,14 @@ describe("recurrence", () => {
     expect(listSessions(buildClass("Maths", MONDAY_START, lines))).toEqual(expected);
   });
 
+  it.each([
+    ["20270111T110000", "DAILY;BYHOUR=14,8,11", ["01-11 11:00", "01-11 14:00", "01-12 08:00"]],
+    ["20270131T080000", "YEARLY;BYMONTH=1,6,7,8", ["01-31 08:00", "07-31 08:00", "08-31 08:00"]],
+  ])("counts only existing dates, in order, from %s with FREQ=%s", (start, rule, expected) => {
+    const sessions = listSessions(buildClass("Maths", start, `RRULE:FREQ=${rule};COUNT=3`));
+    expect(sessions.map((session) => session.slice(0, 11))).toEqual(expected);
+  });
+
   it("gives an RDATE period its own duration", () => {
     const periods = "RDATE;VALUE=PERIOD:20270112T100000/20270112T130000,20270113T100000/PT30M";
     expect(listSessions(buildClass("Lab", MONDAY_START, periods)).slice(1)).toEqual([

@@ -71,6 +71,17 @@ export function isOpenEnded({ maxCount, untilWallClockMs }: RecurrenceRule): boo
   return maxCount === Infinity && untilWallClockMs === Infinity;
 }
 
+/** Sorts the values, which ical.js visits as given, and states the date that a yearly rule implies. */
+function normalizeParts({ freq, parts }: ICAL.Recur, startTime: ICAL.Time): void {
+  for (const values of [parts.BYMONTH, parts.BYHOUR, parts.BYMINUTE, parts.BYSECOND]) {
+    values?.sort((first, second) => first - second);
+  }
+  if (freq === "YEARLY" && !parts.BYDAY && !parts.BYYEARDAY && !parts.BYMONTHDAY) {
+    parts.BYMONTHDAY = [startTime.day];
+    parts.BYMONTH ??= [startTime.month];
+  }
+}
+
 /** Rejects the combinations that ical.js would expand wrongly or without bound. */
 function assertSupportedRule({ freq, interval, parts }: ICAL.Recur): void {
   const isMonthBased = freq === "MONTHLY" || (freq === "YEARLY" && parts.BYMONTH?.length === 1);
@@ -102,11 +113,12 @@ export function* iterateRule(
   budget: IterationBudget,
 ): Generator<IcsTime> {
   const recur = new ICAL.Recur(rule.data);
+  const startTime = ICAL.Time.fromJSDate(new Date(start.wallClockMs), true);
   assertSupportedRule(recur);
+  normalizeParts(recur, startTime);
   const limitingParts = LIMITING_PARTS[recur.freq] ?? [];
   const isIncluded = createDateFilter(recur, limitingParts);
   for (const name of limitingParts) delete recur.parts[name];
-  const startTime = ICAL.Time.fromJSDate(new Date(start.wallClockMs), true);
   recur.until = ICAL.Time.fromJSDate(new Date(MAX_TIME_MS), true);
   const iterator = recur.iterator(startTime);
 

@@ -1,8 +1,7 @@
 import { MAX_YEAR, MIN_YEAR } from "@foyer/contract/core/fields";
+import { resolveWallClock } from "@foyer/contract/core/time";
+import type { OffsetLookup } from "@foyer/contract/core/time";
 import { millisecondsInDay } from "date-fns/constants";
-
-/** A time zone: returns its offset from UTC, in milliseconds, at the instant `epochMs`. */
-export type OffsetLookup = (epochMs: number) => number;
 
 export interface IcsTime {
   /** The wall-clock time, encoded as if it were UTC so that the device's zone plays no part. */
@@ -30,12 +29,8 @@ export function parseTime(value: unknown, getOffset: OffsetLookup): IcsTime | nu
   return { wallClockMs, isDate: !time, getOffset: utcSuffix ? getUtcOffset : getOffset };
 }
 
-/** As RFC 5545 requires, a time that is skipped or repeated takes the offset before the change. */
 export function toEpochMs({ wallClockMs, getOffset }: IcsTime): number {
-  const offsetBefore = getOffset(wallClockMs - millisecondsInDay);
-  const offsetAfter = getOffset(wallClockMs - offsetBefore);
-  const isAfterChange = getOffset(wallClockMs - offsetAfter) === offsetAfter;
-  return wallClockMs - (isAfterChange ? offsetAfter : offsetBefore);
+  return resolveWallClock(wallClockMs, getOffset);
 }
 
 export function shiftTime(time: IcsTime, wallClockDeltaMs: number): IcsTime {

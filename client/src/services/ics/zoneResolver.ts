@@ -1,9 +1,9 @@
+import type { OffsetLookup } from "@foyer/contract/core/time";
 import { listChildren, readText } from "./components";
 import type { IcsComponent } from "./components";
 import { createDefinedZone } from "./definedZones";
 import { createIanaZone, findIanaZone } from "./namedZones";
 import type { IterationBudget } from "./recurrenceRules";
-import type { OffsetLookup } from "./times";
 
 export interface ZoneResolver {
   getSchoolOffset: OffsetLookup;
