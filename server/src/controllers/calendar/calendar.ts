@@ -1,4 +1,6 @@
 import type { CalendarItem, CalendarRange, CalendarSource } from "@foyer/contract/calendar";
+import { toMinuteOfDay } from "@foyer/contract/core/time";
+import { WEEKDAYS } from "@foyer/contract/core/weekdays";
 import type { AppContext } from "../../context.ts";
 import type { ClassSessionRow } from "../../models/classSessions.ts";
 import type { MenuDayRow } from "../../models/menuDays.ts";
@@ -9,8 +11,7 @@ import {
   selectMenuDays,
   selectWeeklyClasses,
 } from "./calendarQueries.ts";
-import { toIsoText, getSchoolDay, listSchoolDays, resolveTimeOfDay } from "./schoolDays.ts";
-import type { SchoolDay } from "./schoolDays.ts";
+import { getInstantLookup, getSchoolDay, listSchoolDays, toIsoText } from "./schoolDays.ts";
 
 type WeeklyClass = Omit<ClassSessionRow, "userId">;
 
@@ -22,27 +23,32 @@ interface DatedRow {
   endsAt: Date;
 }
 
-function isScheduledOn({ weekday, repeatFrom, repeatUntil }: WeeklyClass, day: SchoolDay): boolean {
-  return weekday === day.weekday && day.date <= repeatUntil && day.date >= (repeatFrom ?? day.date);
-}
+function expandWeeklyClasses(
+  weeklyClasses: WeeklyClass[],
+  range: CalendarRange,
+  timeZone: string,
+): CalendarItem[] {
+  const getInstant = getInstantLookup(timeZone);
+  const slotsByWeekday = WEEKDAYS.map((weekday) =>
+    weeklyClasses
+      .filter((row) => row.weekday === weekday)
+      .map((row) => ({
+        row,
+        startMinute: toMinuteOfDay(row.start),
+        endMinute: toMinuteOfDay(row.end),
+      })),
+  );
 
-function expandWeeklyClasses(weeklyClasses: WeeklyClass[], days: SchoolDay[]): CalendarItem[] {
   const items: CalendarItem[] = [];
-  for (const day of days) {
-    for (const weeklyClass of weeklyClasses) {
-      if (!isScheduledOn(weeklyClass, day)) continue;
-      const startMs = resolveTimeOfDay(day, weeklyClass.start);
-      const endMs = resolveTimeOfDay(day, weeklyClass.end);
+  for (const { date, weekday, firstMinute } of listSchoolDays(range, timeZone)) {
+    for (const { row, startMinute, endMinute } of slotsByWeekday[weekday - 1] ?? []) {
+      const { id, title, room, repeatFrom, repeatUntil } = row;
+      if (date > repeatUntil || date < (repeatFrom ?? date)) continue;
+      const startsAt = getInstant(firstMinute + startMinute);
+      const endsAt = getInstant(firstMinute + endMinute);
       // A start inside the hour that daylight saving skips can resolve to after the end.
-      if (endMs <= startMs) continue;
-      items.push({
-        source: "class",
-        sourceId: weeklyClass.id,
-        title: weeklyClass.title,
-        room: weeklyClass.room,
-        startsAt: toIsoText(startMs),
-        endsAt: toIsoText(endMs),
-      });
+      if (startsAt < endsAt)
+        items.push({ source: "class", sourceId: id, title, room, startsAt, endsAt });
     }
   }
   return items;
@@ -112,7 +118,7 @@ export async function listCalendarItems(
   const items = [
     ...menuRows.map((row) => toMenuItem(row, timeZone)),
     ...eventRows.map((row) => toDatedItem("event", row)),
-    ...expandWeeklyClasses(weeklyClasses, listSchoolDays(range, timeZone)),
+    ...expandWeeklyClasses(weeklyClasses, range, timeZone),
     ...deduplicateAcrossImports(importedRows).map((row) => toDatedItem("class", row, true)),
   ];
   return { items: items.sort(compareStarts) };

@@ -10,7 +10,8 @@ export interface SchoolDay {
   date: string;
   nextDate: string;
   weekday: number;
-  timeZone: string;
+  /** Wall-clock minutes from 1970-01-01 00:00 to this day's 00:00. */
+  firstMinute: number;
   startMs: number;
   endMs: number;
 }
@@ -37,7 +38,7 @@ const getDayLookup = memoizeByKey((timeZone: string) =>
       date,
       nextDate,
       weekday: getWeekday(date),
-      timeZone,
+      firstMinute: Date.parse(date) / millisecondsInMinute,
       startMs: toInstant(date, "00:00", timeZone).getTime(),
       endMs: toInstant(nextDate, "00:00", timeZone).getTime(),
     };
@@ -58,9 +59,18 @@ export function listSchoolDays({ from, to }: CalendarRange, timeZone: string): S
   return days;
 }
 
-/** Returns the epoch milliseconds of `time` (`HH:mm`) on `day`. */
-export function resolveTimeOfDay(day: SchoolDay, time: string): number {
-  const hasOffsetChange = day.endMs - day.startMs !== millisecondsInDay;
-  if (hasOffsetChange) return toInstant(day.date, time, day.timeZone).getTime();
-  return day.startMs + toMinuteOfDay(time) * millisecondsInMinute;
+function resolveWallClockMinute(wallClockMinute: number, timeZone: string): Date {
+  const wallClockText = new Date(wallClockMinute * millisecondsInMinute).toISOString();
+  const [date, time] = [wallClockText.slice(0, 10), wallClockText.slice(11, 16)];
+  const { startMs, endMs } = getSchoolDay(date, timeZone);
+  const hasOffsetChange = endMs - startMs !== millisecondsInDay;
+  if (hasOffsetChange) return toInstant(date, time, timeZone);
+  return new Date(startMs + toMinuteOfDay(time) * millisecondsInMinute);
 }
+
+/** Returns the function from a day's `firstMinute`, plus a minute of that day, to its ISO instant. */
+export const getInstantLookup = memoizeByKey((timeZone: string) =>
+  memoizeByKey((wallClockMinute: number) =>
+    resolveWallClockMinute(wallClockMinute, timeZone).toISOString(),
+  ),
+);
