@@ -45,6 +45,8 @@ export const productChangesSchema = productInputSchema
   .extend({
     /** The stock that the editor read. With it, only the difference from `stock` is applied. */
     previousStock: stockSchema,
+    /** Idempotency key: a retry after a lost response does not apply that difference again. */
+    editId: idSchema,
   })
   .partial();
 export type ProductChanges = z.output<typeof productChangesSchema>;

@@ -1,7 +1,5 @@
 import { couponRoutes } from "@foyer/contract/coupons";
 import type { Coupon, CouponInput, WalletCoupon } from "@foyer/contract/coupons";
-import { hubEntryRoutes } from "@foyer/contract/hubEntries";
-import type { HubEntry } from "@foyer/contract/hubEntries";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "./api";
 import { useAllItemsQuery, useApiMutation, usePagedQuery } from "./routeHooks";
@@ -14,10 +12,6 @@ export function useUsableCoupons(): UseQueryResult<WalletCoupon[]> {
 
 export function useConsoleCoupons(): PagedQuery<Coupon> {
   return usePagedQuery(couponRoutes.list, {});
-}
-
-export function usePartners(): UseQueryResult<HubEntry[]> {
-  return useAllItemsQuery(hubEntryRoutes.list, { query: { section: "partner" } });
 }
 
 export function useEditableCoupon(id: string): UseQueryResult<Coupon> {

@@ -1,6 +1,7 @@
 import { productRoutes } from "@foyer/contract/products";
 import type { Product, ProductCategory, ProductInput } from "@foyer/contract/products";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { callApi } from "./api";
 import { useApiMutation, usePagedQuery } from "./routeHooks";
@@ -21,13 +22,13 @@ export function useEditableProduct(id: string): UseQueryResult<Product> {
 
 /** `product` on the first render must be the one that the form was filled from. */
 export function useSaveProduct(product?: Product): UseMutationResult<Product, Error, ProductInput> {
-  const [previousStock] = useState(product?.stock);
+  const [edit] = useState(() => ({ previousStock: product?.stock, editId: randomUUID() }));
   return useApiMutation(
     (body) =>
       product
         ? callApi(productRoutes.update, {
             params: { id: product.id },
-            body: { ...body, previousStock },
+            body: { ...body, ...edit },
           })
         : callApi(productRoutes.create, { body }),
     { invalidates: [productRoutes.list] },

@@ -31,7 +31,7 @@ export function isWalletEmpty({ tickets, orders, coupons, benefits }: Wallet): b
   return [tickets, orders, coupons, benefits].every((items) => items.length === 0);
 }
 
-/** Merges four queries. One that fails does not hide the others, and the oldest dates the whole. */
+/** Merges four queries. One that fails does not hide the others; `dataUpdatedAt` is the oldest. */
 export function useWallet(): WalletQuery {
   const tickets = useMyTickets();
   const orders = useMyOrders();

@@ -14,6 +14,9 @@ export const products = pgTable(
     priceMember: integer().notNull(),
     priceRegular: integer().notNull(),
     stock: integer().notNull(),
+    /** The `editId` and `stock` of the last edit, from which a retry of that edit counts. */
+    lastEditId: uuid(),
+    lastEditStock: integer(),
     active: boolean().notNull().default(true),
     /** Also the sort key, so that "Éclair" is listed under E. */
     searchText: text()

@@ -1,4 +1,4 @@
-import { assignedRoleSchema, roleSchema } from "@foyer/contract/core/roles";
+import { assignedRoleSchema } from "@foyer/contract/core/roles";
 import type { AssignedRole } from "@foyer/contract/core/roles";
 import type { User } from "@foyer/contract/profile";
 import { useState } from "react";
@@ -6,34 +6,33 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchField } from "../../components/controls/SearchField";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
-import { Badge } from "../../components/feedback/Badge";
 import { Avatar } from "../../components/graphics/Avatar";
 import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
 import { PagedList } from "../../components/lists/PagedList";
+import { Text } from "../../components/text/Text";
 import { useAppNavigation } from "../../routes/navigation";
 import { useUsers } from "../../services/users";
 
 function UserRow({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const highestRole = roleSchema.options.filter((role) => user.roles.includes(role)).at(-1);
+  const roleLabels = user.roles
+    .filter((role) => role !== "student")
+    .map((role) => t(`admin.roles.${role}`));
   return (
     <ListRow
       leading={<Avatar name={user.displayName || user.email} url={user.photoUrl} />}
       title={user.displayName || t("admin.users.unnamed")}
       subtitle={user.email}
-      badge={
-        highestRole &&
-        highestRole !== "student" && (
-          <Badge
-            label={t(`admin.roles.${highestRole}`)}
-            tone={highestRole === "member" ? "success" : "accent"}
-          />
-        )
-      }
       onPress={() => navigate("EditUser", { userId: user.id })}
-    />
+    >
+      {roleLabels.length > 0 && (
+        <Text variant="captionStrong" tone="accent">
+          {roleLabels.join(" · ")}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

@@ -31,6 +31,7 @@ export function CardScreen(): ReactElement {
     <Screen title={t("shop.card.title")} onRefresh={query.refetch}>
       <ScreenState
         query={query}
+        hasTimestamp={Boolean(query.data?.membership)}
         isEmpty={(card) => !card.membership && card.availablePlans.length === 0}
         empty={{
           icon: "badge",

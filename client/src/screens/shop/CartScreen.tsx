@@ -1,3 +1,5 @@
+import { CommonActions, useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
@@ -13,13 +15,23 @@ import { useCartLines, useCartRefresh } from "../../services/cart";
 import { computeCartTotal, isLineAvailable, toOrderRequest } from "../../services/cartRules";
 import { CartLineRow } from "./CartLineRow";
 
-export function CartScreen({ navigation }: ScreenProps<"Cart">): ReactElement {
+export function CartScreen({ navigation, route }: ScreenProps<"Cart">): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const lines = useCartLines();
   const total = computeCartTotal(lines, useHasRole("member"));
   const { refetch } = useCartRefresh();
+  const isCheckedOut = !useIsFocused() && lines.length === 0;
+
+  // Back from a paid order then leads to the shop, not to an empty cart.
+  useEffect(() => {
+    if (!isCheckedOut) return;
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ key }) => key !== route.key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }, [isCheckedOut, navigation, route.key]);
 
   if (lines.length === 0) {
     return (

@@ -4,7 +4,7 @@ import { QuantityStepper } from "../../components/controls/QuantityStepper";
 import { setCartQuantity } from "../../services/cart";
 import type { CartLine } from "../../services/cartRules";
 
-/** May pass the stock as last read, which can be out of date. The cart then says what is left. */
+/** `qty` may exceed `product.stock`, which can be stale. The cart validates against a fresh one. */
 export function CartStepper({ product, qty }: CartLine): ReactElement {
   return (
     <QuantityStepper

@@ -15,6 +15,7 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
       title={t("shop.order.numberedTitle", { number: order.number })}
       subtitle={order.lines.map(formatOrderLine).join(", ")}
       badge={<OrderBadge status={order.status} />}
+      hasChevron={false}
       onPress={() => navigate("Order", { orderId: order.id })}
     />
   );

@@ -55,7 +55,7 @@ export function OrderScreen({ route, navigation }: ScreenProps<"Order">): ReactE
   const query = useOrder(route.params.orderId);
   return (
     <Screen title={t("shop.order.title")} onRefresh={query.refetch}>
-      <ScreenState query={query}>
+      <ScreenState query={query} hasTimestamp>
         {(order) => (
           <>
             <PickupCard order={order} />

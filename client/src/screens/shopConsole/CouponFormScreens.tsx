@@ -15,11 +15,12 @@ import { TextField } from "../../components/forms/TextField";
 import { useCloseSavedForm } from "../../components/forms/useCloseSavedForm";
 import { useSchemaForm } from "../../components/forms/useSchemaForm";
 import type { ScreenProps } from "../../routes/navigation";
-import { useEditableCoupon, usePartners, useSaveCoupon } from "../../services/coupons";
+import { useEditableCoupon, useSaveCoupon } from "../../services/coupons";
+import { useAllHubEntries } from "../../services/hubEntries";
 
 function CouponForm({ coupon, title }: { coupon?: Coupon; title: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: partners = [] } = usePartners();
+  const { data: partners = [] } = useAllHubEntries("partner");
   const saveCoupon = useSaveCoupon(coupon?.id);
   const form = useSchemaForm({
     schema: couponInputSchema,

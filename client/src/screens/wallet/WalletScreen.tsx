@@ -17,6 +17,7 @@ export function WalletScreen({ navigation }: ScreenProps<"Wallet">): ReactElemen
     <Screen title={t("shop.wallet.title")} onRefresh={query.refetch}>
       <ScreenState
         query={query}
+        hasTimestamp
         isEmpty={isWalletEmpty}
         empty={{
           icon: "account-balance-wallet",

@@ -40,7 +40,7 @@ export const shop = {
       pending:
         "This order is cancelled unless it is paid within 10 minutes of checkout. Your cart is kept.",
       paid: "Paid. The board is preparing your order: show this code at the counter once it is ready.",
-      ready: "Show this code at the counter to collect your order.",
+      ready: "Show this code at the counter",
       collected: "Handed over on {{time}}.",
       cancelled: "This order was not paid, and you were not charged.",
       refunded: "This order could not be served. What you paid goes back to your card.",
@@ -57,7 +57,7 @@ export const shop = {
     status: { upcoming: "Starts soon", active: "Active", expired: "Expired", revoked: "Revoked" },
     hints: {
       upcoming: "Your code and member prices start on the first day.",
-      active: "Show this code to the board to prove your membership",
+      active: "Show this code to prove your membership",
       expired: "Renew your membership to get member prices again.",
       revoked: "The board has revoked this membership. Ask the board if this is a mistake.",
     },

@@ -40,7 +40,7 @@ export const shop = {
       pending:
         "Sans paiement sous 10 minutes, cette commande est annulée. Votre panier est conservé.",
       paid: "C'est payé. Le bureau prépare votre commande : présentez ce code au comptoir quand elle sera prête.",
-      ready: "Présentez ce code au comptoir pour retirer votre commande.",
+      ready: "Présentez ce code au comptoir",
       collected: "Remise le {{time}}.",
       cancelled: "Cette commande n'a pas été payée et rien n'a été débité.",
       refunded: "Cette commande n'a pas pu être servie. Le montant payé revient sur votre carte.",

@@ -8,6 +8,7 @@ import {
   cancelCheckout,
   createUsers,
   insertProduct,
+  readMail,
   readPayment,
   startCheckout,
 } from "../../../../test/support/checkoutFixtures.ts";
@@ -158,5 +159,16 @@ describe("POST /orders/:id/refund", () => {
       );
       expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 409]);
     }
+  });
+});
+
+describe("without a pushSender", () => {
+  const mailOnlyServer = setUpTestServer({ overrides: { pushSender: null } });
+
+  it("sends the ready notification by e-mail", async () => {
+    const buyer = await mailOnlyServer.createUser();
+    const order = await createReadyOrder(mailOnlyServer, buyer);
+    const subjects = (await readMail(mailOnlyServer, buyer)).map(({ subject }) => subject);
+    expect(subjects).toContain(`Order ${order.number} is ready`);
   });
 });

@@ -106,3 +106,15 @@ it("loses neither sales nor restocks that run concurrently", async () => {
     20 - 8 * 2 + 8 * 5,
   );
 });
+
+it("applies a stock change once when its editId is repeated", async () => {
+  const params = await insertProduct(server, { stock: 10 });
+  const staff = await server.signInAs("staff");
+  const body = { stock: 30, previousStock: 10, editId: randomUUID() };
+  await staff.callRoute(productRoutes.update, { params, body });
+  await buyProduct(staff, params.id, 3);
+  expect((await staff.callRoute(productRoutes.update, { params, body })).stock).toBe(27);
+  expect(
+    (await staff.callRoute(productRoutes.update, { params, body: { ...body, stock: 32 } })).stock,
+  ).toBe(29);
+});

@@ -9,7 +9,7 @@ import type {
   productQuerySchema,
 } from "@foyer/contract/products";
 import { and, eq, sql } from "drizzle-orm";
-import type { SQL } from "drizzle-orm";
+import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
 import { requireRow } from "../../database/errors.ts";
@@ -77,21 +77,32 @@ export async function createProduct(context: AppContext, input: ProductInput): P
 }
 
 /** Applies the editor's change to the current stock, so that a sale made meanwhile is kept. */
-function buildStockUpdate(stock?: number, previousStock?: number): SQL | number {
-  if (stock === undefined) return sql`${products.stock}`;
-  if (previousStock === undefined) return stock;
-  return sql`least(${MAX_STOCK}, greatest(0, ${products.stock} + ${stock - previousStock}))`;
+function buildStockUpdate({
+  stock,
+  previousStock,
+  editId,
+}: ProductChanges): PgUpdateSetSource<typeof products> {
+  if (stock === undefined) return { stock: sql`${products.stock}` };
+  if (previousStock === undefined) return { stock };
+  const lastEditId = editId ?? null;
+  const baseStock = sql`case when ${products.lastEditId} = ${lastEditId}
+    then ${products.lastEditStock} else ${previousStock} end`;
+  return {
+    stock: sql`least(${MAX_STOCK}, greatest(0, ${products.stock} + ${stock} - ${baseStock}))`,
+    lastEditId,
+    lastEditStock: stock,
+  };
 }
 
 export async function updateProduct(
   context: AppContext,
   productId: string,
-  { stock, previousStock, ...changes }: ProductChanges,
+  { stock, previousStock, editId, ...changes }: ProductChanges,
 ): Promise<Product> {
   await assertFileKind(context.database, "image", "imageFileId", [changes.imageFileId]);
   const rows = await context.database
     .update(products)
-    .set({ ...changes, stock: buildStockUpdate(stock, previousStock) })
+    .set({ ...changes, ...buildStockUpdate({ stock, previousStock, editId }) })
     .where(eq(products.id, productId))
     .returning();
   return toProductResponse(context, requireRow(rows));

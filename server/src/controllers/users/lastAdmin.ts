@@ -5,7 +5,7 @@ import { users } from "../../models/users.ts";
 
 /**
  * Throws `last_admin` if `userId` is the only admin. Call it first in the transaction that removes
- * the role or the account: its lock makes two admins who remove each other take turns.
+ * the role or the account: its advisory lock serialises concurrent removals.
  */
 export async function assertOtherAdminRemains(
   transaction: Database,

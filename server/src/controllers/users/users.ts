@@ -48,7 +48,7 @@ export async function listUsers(
   return mapPage(page, (row) => toUserResponse(context, row));
 }
 
-/** The lock stands in for a foreign key, which an array column cannot have. */
+/** The lock replaces a foreign key, which an array column cannot have. */
 async function lockAssociations(transaction: Database, associationIds: string[]): Promise<void> {
   const rows = await transaction
     .select({ id: associations.id })
