@@ -46,6 +46,10 @@ export class MemoryPaymentLedger implements PaymentLedger {
   async listPayments(): Promise<FakePayment[]> {
     return [...this.paymentsById.values()];
   }
+
+  clearPayments(): void {
+    this.paymentsById.clear();
+  }
 }
 
 /** Like a real processor's ledger, it outlives a server process and is shared by all of them. */

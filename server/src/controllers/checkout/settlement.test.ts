@@ -176,7 +176,11 @@ describe("expiry", () => {
     const sale = await setUpPendingCheckout();
     await server.advanceClock(600);
     server.paymentGateway.synchronizeCalls("getCapturedAmount", 4);
-    await Promise.all(Array.from({ length: 4 }, () => payCheckout(sale.buyer, sale.checkout)));
+    await server.paymentGateway.capturePayment(sale.paymentId);
+    const responses = await Promise.all(
+      Array.from({ length: 4 }, () => deliverWebhook(server.app, sale.webhook)),
+    );
+    expect(responses.map((response) => response.statusCode)).toEqual([204, 204, 204, 204]);
     await expectRefund(sale, "expired");
   });
 
