@@ -2,10 +2,12 @@ import { rm } from "node:fs/promises";
 import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
-await rm("dist", { recursive: true, force: true });
+const outputDirectory = process.argv[2] ?? "dist";
+
+await rm(outputDirectory, { recursive: true, force: true });
 await build({
   entryPoints: ["src/main.ts", "src/worker.ts"],
-  outdir: "dist",
+  outdir: outputDirectory,
   bundle: true,
   // Keeps each dynamic import in its own chunk, so that a worker loads only the libraries of its task.
   splitting: true,

@@ -282,6 +282,8 @@ CREATE TABLE "products" (
 	"price_member" integer NOT NULL,
 	"price_regular" integer NOT NULL,
 	"stock" integer NOT NULL,
+	"last_edit_id" uuid,
+	"last_edit_stock" integer,
 	"active" boolean DEFAULT true NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (left(to_search_text(name), 200)) STORED NOT NULL,
 	CONSTRAINT "products_stock_check" CHECK (stock >= 0)

@@ -71,7 +71,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     workerPool: createWorkerPool(),
   };
   const app = await createHttpServer(context);
-  const jobRunner = await startJobRunner(context);
+  const jobRunner = startJobRunner(context);
   app.addHook("onClose", async () => {
     await jobRunner.stop();
     await context.workerPool.close();
