@@ -31,8 +31,20 @@ const importEntrySchema = z.object({
   sessions: z.array(importedSessionSchema).min(1).max(MAX_IMPORTED_SESSIONS),
 });
 
-export function countImportedSessions(entries: { sessions: unknown[] }[]): number {
-  return entries.reduce((sessionCount, entry) => sessionCount + entry.sessions.length, 0);
+type EntryInput = z.input<typeof importEntrySchema>;
+
+/** Runs on unvalidated input: Zod would check every element of an array before its length. */
+function checkSessionCount(entries: EntryInput[], context: z.RefinementCtx): EntryInput[] {
+  if (!Array.isArray(entries)) return entries;
+  const sessionCount = entries.reduce(
+    (count, entry) =>
+      count + Math.max(1, Array.isArray(entry?.sessions) ? entry.sessions.length : 0),
+    0,
+  );
+  if (sessionCount > MAX_IMPORTED_SESSIONS) {
+    context.addIssue({ code: "custom", ...createIssue("class_import_too_large") });
+  }
+  return entries;
 }
 
 export const classImportInputSchema = z.object({
@@ -40,13 +52,7 @@ export const classImportInputSchema = z.object({
   fileName: importedTextSchema.default(""),
   /** Adds a separate import even when the file is a new version of an earlier one. */
   isSeparate: z.boolean().default(false),
-  entries: z
-    .array(importEntrySchema)
-    .max(MAX_IMPORTED_SESSIONS)
-    .refine(
-      (entries) => countImportedSessions(entries) <= MAX_IMPORTED_SESSIONS,
-      createIssue("class_import_too_large"),
-    ),
+  entries: z.preprocess(checkSessionCount, z.array(importEntrySchema).max(MAX_IMPORTED_SESSIONS)),
 });
 export type ClassImportRequest = z.input<typeof classImportInputSchema>;
 export type ClassImportInput = z.output<typeof classImportInputSchema>;

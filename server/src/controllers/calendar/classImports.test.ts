@@ -153,6 +153,16 @@ describe("limits", () => {
     expect((await expectApiError(request, "validation_failed")).message).toContain("5,000");
   });
 
+  it.each([
+    ["entries", Array(500_000).fill(null)],
+    ["sessions", [{ sessions: Array(500_000).fill({}) }]],
+  ])("refuses an oversized %s array without validating its elements", async (_name, entries) => {
+    const user = await server.createUser();
+    const request = user.sendRequest(classImportRoutes.create, { body: { entries } });
+    const { fields } = await expectApiError(request, "validation_failed");
+    expect(fields).toEqual({ entries: "An import is limited to 5,000 classes" });
+  });
+
   it("refuses a new import at the limit per user, but accepts an update", async () => {
     const user = await server.createUser();
     const text = buildTimetable(FIRST_VERSION);
