@@ -1,5 +1,5 @@
-// The counterpart of dist/worker.js for a server that runs from its source: a worker thread
-// does not inherit the TypeScript loader of the thread that starts it.
+// The counterpart of dist/worker.js for a server that runs from its source: a worker
+// does not inherit the TypeScript loader of the server that starts it.
 import { register } from "tsx/esm/api";
 
 register();

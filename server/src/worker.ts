@@ -1,6 +1,6 @@
 import { ApiError } from "@foyer/contract/errors/ApiError";
 
-/** Imported on demand, so that a thread loads only the libraries of the tasks that it runs. */
+/** Imported on demand, so that a worker loads only the libraries of the tasks that it runs. */
 const TASK_LOADERS = {
   inspectAudio: async () => (await import("./workers/audio.ts")).inspectAudio,
   inspectImage: async () => (await import("./workers/image.ts")).inspectImage,
@@ -13,7 +13,7 @@ type Task<Name extends TaskName> = Awaited<ReturnType<(typeof TASK_LOADERS)[Name
 export type TaskInput<Name extends TaskName> = Parameters<Task<Name>>[0];
 export type TaskResult<Name extends TaskName> = Awaited<ReturnType<Task<Name>>>;
 
-/** An error loses its class between threads, so an `ApiError` travels as data. */
+/** An error loses its class on its way out of a worker, so an `ApiError` travels as data. */
 export type TaskOutcome = { result: unknown } | Pick<ApiError, "code" | "details">;
 
 export async function runTask(request: { name: TaskName; input: never }): Promise<TaskOutcome> {

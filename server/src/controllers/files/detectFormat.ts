@@ -16,7 +16,6 @@ const FORMATS_BY_DETECTED_EXTENSION: Record<string, FileFormat> = {
   m4b: "m4a",
   m4p: "m4a",
   mp4: "m4a",
-  mov: "m4a",
   "3gp": "m4a",
   "3g2": "m4a",
   wav: "wav",
