@@ -42,8 +42,9 @@ export const fileRoutes = {
   upload: defineRoute({
     method: "POST",
     path: "/media",
-    summary: "Upload an image or, as staff, audio or a PDF, in the multipart field `file`",
+    summary: "Upload an image or, as staff, audio or a PDF",
     role: "student",
+    fileField: UPLOAD_FIELD_NAME,
     response: uploadedFileSchema,
   }),
   download: defineRoute({

@@ -12,10 +12,10 @@ export const mediaConsole: Translation<typeof english> = {
   published: "Publié",
   publish: "Publier",
   schedule: "Programmer",
-  deleteTitle: "Supprimer « {{title}} » ?",
+  deleteTitle: "Supprimer « {{title}} » ?",
   deleteMessage: "Les étudiants ne trouveront plus cette publication. Cette action est définitive.",
   changeType: {
-    title: "Changer de type ?",
+    title: "Changer de type ?",
     message:
       "Le fichier ou le lien sera retiré. Le titre, le texte et la couverture sont conservés.",
     confirm: "Changer",
@@ -37,7 +37,7 @@ export const mediaConsole: Translation<typeof english> = {
   bodyLabels: { article: "Texte", podcast: "Notes de l'épisode", video: "Description" },
   bodyHints: {
     article: "Markdown, avec liens et tableaux. La légende d'une image s'écrit entre ses crochets.",
-    podcast: "Facultatif. Les lignes comme « 12:30 Se loger » deviennent des chapitres.",
+    podcast: "Facultatif. Les lignes comme « 12:30 Se loger » deviennent des chapitres.",
     video: "Facultatif",
   },
   coverHints: {
@@ -53,7 +53,7 @@ export const mediaConsole: Translation<typeof english> = {
     replace: "Remplacer le fichier",
     current: "Fichier actuel",
     cancel: "Annuler l'envoi",
-    progress: "Envoi… {{percent}} %",
+    progress: "Envoi… {{percent}} %",
     processing: "Vérification du fichier…",
   },
   editor: {
