@@ -89,7 +89,7 @@ export const scanRoutes = {
   list: defineRoute({
     method: "GET",
     path: "/events/:id/scans",
-    summary: "List the scans made at an event, newest first",
+    summary: "List the scans of tickets and unknown codes at an event, newest first",
     role: "staff",
     params: idParamsSchema,
     query: pageQuerySchema,

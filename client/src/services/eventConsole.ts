@@ -24,17 +24,25 @@ export function useManagedEvents(period: EventPeriod): PagedQuery<UnionEvent> {
   return usePagedQuery(eventRoutes.list, { query: { period, includeDrafts: true } });
 }
 
-export function useSaveEvent(id?: string): UseMutationResult<UnionEvent, Error, EventInput> {
-  return useApiMutation(
-    (body) =>
-      id
-        ? callApi(eventRoutes.update, { params: { id }, body })
-        : callApi(eventRoutes.create, { body }),
-    {
-      invalidates: [eventRoutes.list],
-      onSuccess: (event) => setRouteData(eventRoutes.get, { params: { id: event.id } }, event),
-    },
+/** An edit sends only the fields that differ from `original`, so it keeps a colleague's changes. */
+function saveEvent(values: EventInput, original?: UnionEvent): Promise<UnionEvent> {
+  if (!original) return callApi(eventRoutes.create, { body: values });
+  const changes = Object.entries(values).filter(
+    ([name, value]) => value !== original[name as keyof EventInput],
   );
+  return callApi(eventRoutes.update, {
+    params: { id: original.id },
+    body: Object.fromEntries(changes),
+  });
+}
+
+export function useSaveEvent(
+  original?: UnionEvent,
+): UseMutationResult<UnionEvent, Error, EventInput> {
+  return useApiMutation((values) => saveEvent(values, original), {
+    invalidates: [eventRoutes.list],
+    onSuccess: (event) => setRouteData(eventRoutes.get, { params: { id: event.id } }, event),
+  });
 }
 
 export function usePublishEvent(id: string): UseMutationResult<UnionEvent, Error, void> {

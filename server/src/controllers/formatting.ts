@@ -9,6 +9,16 @@ const LONG_DATE_TIME: Intl.DateTimeFormatOptions = {
   minute: "2-digit",
 };
 
+/** A formatter is slow to build and holds native memory that the garbage collector frees late. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale, options]);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formatters.set(key, formatter);
+  return formatter;
+}
+
 /** Formats `instant` in the school's time zone, by default as `Friday 22 January at 21:00`. */
 export function formatInstant(
   { config }: Pick<AppContext, "config">,
@@ -17,7 +27,7 @@ export function formatInstant(
 ): Localized {
   const options = { ...format, timeZone: config.SCHOOL_TIME_ZONE };
   return {
-    en: instant.toLocaleString("en-GB", options),
-    fr: instant.toLocaleString("fr", options),
+    en: getFormatter("en-GB", options).format(instant),
+    fr: getFormatter("fr", options).format(instant),
   };
 }

@@ -12,7 +12,7 @@ export const scans = pgTable(
   "scans",
   {
     id: uuid().primaryKey(),
-    /** The event that the scanner was set to. It is stored as sent, so it has no foreign key. */
+    /** The scanner's event as sent, hence no foreign key. Null for a pickup code or a card. */
     eventId: uuid(),
     ticketId: uuid().references(() => tickets.id),
     orderId: uuid().references(() => orders.id),

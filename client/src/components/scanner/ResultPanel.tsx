@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { Button } from "../buttons/Button";
 import { Touchable } from "../buttons/Touchable";
+import { Badge } from "../feedback/Badge";
 import { Icon } from "../graphics/Icon";
 import type { IconName } from "../graphics/Icon";
 import { Text } from "../text/Text";
@@ -28,6 +29,7 @@ export interface ResultPanelProps {
   title: string;
   holderName?: string;
   message?: string;
+  warning?: string;
   lines?: string[];
   button?: PanelAction;
   link?: PanelAction;
@@ -40,6 +42,7 @@ export function ResultPanel({
   title,
   holderName,
   message,
+  warning,
   lines,
   button,
   link,
@@ -52,11 +55,22 @@ export function ResultPanel({
   }, [title, holderName]);
 
   return (
-    <View className={`max-h-[75%] min-h-[42%] ${className}`}>
+    <View className={`max-h-[80%] min-h-[42%] ${className}`}>
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center px-4 py-3">
         <View role="status" testID="scan-result" className="items-center gap-1">
-          {graphic ?? <Icon name={icon ?? defaultIcon} size={isNeutral ? 48 : 64} tone={tone} />}
-          <Text variant={isNeutral ? "headline" : "title"} tone={tone} className="text-center">
+          {warning ? (
+            <View className="mb-1">
+              <Badge label={warning} tone="warning" icon="warning" />
+            </View>
+          ) : null}
+          {graphic ?? (
+            <Icon name={icon ?? defaultIcon} size={isNeutral || lines ? 40 : 64} tone={tone} />
+          )}
+          <Text
+            variant={isNeutral || lines ? "headline" : "title"}
+            tone={tone}
+            className="text-center"
+          >
             {title}
           </Text>
           {holderName ? (

@@ -6,6 +6,7 @@ import { ListRow } from "../../components/lists/ListRow";
 import { Text } from "../../components/text/Text";
 import type { Tone } from "../../components/theme/tokens";
 import { useFormatters } from "../../formatting/useFormatters";
+import { EmailLine } from "./EmailLine";
 
 const STATUS_TONES: Record<TicketStatus, Tone> = {
   pending: "muted",
@@ -33,9 +34,9 @@ export function AttendeeRow({ attendee, trailing }: AttendeeRowProps): ReactElem
   return (
     <ListRow
       title={attendee.displayName || attendee.email || t("scanner.deletedAccount")}
-      subtitle={attendee.email}
       trailing={trailing}
     >
+      {attendee.email && <EmailLine email={attendee.email} />}
       <Text variant="captionStrong" tone={STATUS_TONES[status]}>
         {details.filter(Boolean).join(" · ")}
       </Text>

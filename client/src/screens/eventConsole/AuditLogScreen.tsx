@@ -13,7 +13,7 @@ const ACTION_ICONS: Record<AuditEntry["action"], IconName> = {
   checked_in: "how-to-reg",
   reverted: "undo",
   issued: "confirmation-number",
-  refunded: "currency-exchange",
+  refunded: "assignment-return",
 };
 
 export function AuditLogScreen({ route }: ScreenProps<"EventAuditLog">): ReactElement {

@@ -1,10 +1,11 @@
 import { createEventSchema } from "@foyer/contract/events";
 import type { EventInput, UnionEvent } from "@foyer/contract/events";
 import { startOfMinute } from "date-fns/startOfMinute";
+import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryFallback } from "../../components/feedback/QueryFallback";
 import { DateTimeField } from "../../components/forms/DateTimeField";
+import { FormLoader } from "../../components/forms/FormLoader";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { ImageField } from "../../components/forms/ImageField";
 import { IntegerField } from "../../components/forms/IntegerField";
@@ -12,7 +13,6 @@ import { MoneyField } from "../../components/forms/MoneyField";
 import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
 import { useSchemaForm } from "../../components/forms/useSchemaForm";
-import { Screen } from "../../components/layout/Screen";
 import { SectionTitle } from "../../components/layout/SectionTitle";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { useAppNavigation } from "../../routes/navigation";
@@ -22,7 +22,6 @@ import { useEvent } from "../../services/events";
 import { getServerTime } from "../../services/serverClock";
 
 function getDefaultValues(event?: UnionEvent): Partial<EventInput> {
-  // The status is changed on the dashboard, so saving never undoes a colleague's publication.
   if (event) return { ...event, status: undefined };
   return {
     title: "",
@@ -38,10 +37,11 @@ function EventForm({ event }: { event?: UnionEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
-  const saveMutation = useSaveEvent(event?.id);
+  const [originalEvent] = useState(event);
+  const saveMutation = useSaveEvent(originalEvent);
   const form = useSchemaForm({
     schema: createEventSchema,
-    defaultValues: getDefaultValues(event),
+    defaultValues: getDefaultValues(originalEvent),
     onSubmit: (values) => saveMutation.mutateAsync(values),
     onSuccess: ({ id }) => {
       showToast(t("common.saved"));
@@ -102,12 +102,10 @@ function EventForm({ event }: { event?: UnionEvent }): ReactElement {
 
 function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useEvent(eventId);
-  if (query.data) return <EventForm event={query.data} />;
   return (
-    <Screen title={t("eventConsole.form.editTitle")}>
-      <QueryFallback query={query} />
-    </Screen>
+    <FormLoader query={useEvent(eventId)} title={t("eventConsole.form.editTitle")}>
+      {(event) => <EventForm event={event} />}
+    </FormLoader>
   );
 }
 

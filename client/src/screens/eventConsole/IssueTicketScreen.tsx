@@ -19,6 +19,7 @@ import type { ScreenProps } from "../../routes/navigation";
 import { useIssueTicket } from "../../services/eventConsole";
 import { useEvent } from "../../services/events";
 import { useUsers } from "../../services/users";
+import { EmailLine } from "./EmailLine";
 
 export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicket">): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +81,6 @@ export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicke
             renderItem={(user) => (
               <ListRow
                 title={user.displayName || user.email}
-                subtitle={user.email}
                 leading={<Avatar name={user.displayName || user.email} url={user.photoUrl} />}
                 badge={
                   hasRole(user, "member") && <Badge label={t("common.member")} tone="success" />
@@ -88,7 +88,9 @@ export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicke
                 hasChevron={false}
                 isDisabled={issueMutation.isPending}
                 onPress={() => choosePaymentMethod(event, user)}
-              />
+              >
+                <EmailLine email={user.email} />
+              </ListRow>
             )}
           />
         )}

@@ -10,19 +10,35 @@ import { collectScannedOrder, dismissAttempt, revertCheckIn } from "../../servic
 import { useScanText } from "./useScanText";
 
 const PHOTO_SIZE = 112;
+/** A green result left on screen could be taken for the next guest's. */
+const CHECK_IN_DISPLAY_DURATION_MS = 30_000;
 
-export function AnswerPanel({ scan }: { scan: Scan }): ReactElement {
+interface AnswerPanelProps {
+  scan: Scan;
+  hasEvent: boolean;
+}
+
+export function AnswerPanel({ scan, hasEvent }: AnswerPanelProps): ReactElement {
   const { t } = useTranslation();
   const { vibrateForResult } = useAdapters();
   const text = useScanText(scan);
   const { id, result, holderName = "", ticket, order, card } = scan;
+  const isCheckIn = result === "valid" && ticket !== undefined;
+  // At an event, green and a single pulse mean admission, which a card or an order does not give.
+  const isValidNonTicket = hasEvent && result === "valid" && !isCheckIn;
 
   useEffect(() => {
-    vibrateForResult(result);
-  }, [vibrateForResult, id, result]);
+    vibrateForResult(isValidNonTicket ? "already_used" : result);
+  }, [vibrateForResult, isValidNonTicket, result]);
+
+  useEffect(() => {
+    if (!isCheckIn) return;
+    const timer = setTimeout(dismissAttempt, CHECK_IN_DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCheckIn]);
 
   function getActions(): Pick<ResultPanelProps, "button" | "link"> {
-    if (result === "valid" && ticket) {
+    if (isCheckIn) {
       return { link: { label: t("scanner.undo"), onPress: () => revertCheckIn(id) } };
     }
     if (result === "valid" && order) {
@@ -37,7 +53,8 @@ export function AnswerPanel({ scan }: { scan: Scan }): ReactElement {
     <ResultPanel
       {...text}
       {...getActions()}
-      variant={result}
+      variant={isValidNonTicket ? "neutral" : result}
+      warning={isValidNonTicket ? t("scanner.notATicket") : undefined}
       holderName={holderName}
       graphic={card && <Avatar name={holderName} url={card.photoUrl} size={PHOTO_SIZE} />}
       lines={order?.lines.map((line) => `${line.qty} × ${line.name}`)}

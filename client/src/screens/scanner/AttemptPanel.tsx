@@ -69,7 +69,7 @@ export function AttemptPanel({
     case "answered": {
       const { ticket, reason } = attempt.scan;
       if (!ticket || reason !== "event_required")
-        return <AnswerPanel key={attempt.scanId} scan={attempt.scan} />;
+        return <AnswerPanel key={attempt.scanId} scan={attempt.scan} hasEvent={Boolean(eventId)} />;
       return (
         <ResultPanel
           icon="confirmation-number"

@@ -58,6 +58,7 @@ export const scanner = {
   },
   scannedBy: "Scanned {{time}} by {{name}}",
   collectedBy: "Handed over {{time}} by {{name}}",
+  notATicket: "Not a ticket",
   ticketFor: "Ticket for {{title}}",
   position: "Ticket {{position}} of {{total}}",
   positionSuffix: "ticket {{position}} of {{total}}",

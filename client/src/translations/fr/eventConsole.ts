@@ -21,7 +21,7 @@ export const eventConsole: Translation<typeof english> = {
   revenue: "Recettes",
   cashRevenue: "Dont espèces",
   scanTickets: "Scanner les billets",
-  preview: "Voir la page de l'événement",
+  preview: "Voir l'événement",
   searchByName: "Nom ou e-mail",
   paymentMethods: { cash: "espèces", guest: "invitation" },
   charts: {

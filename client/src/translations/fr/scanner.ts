@@ -58,6 +58,7 @@ export const scanner: Translation<typeof english> = {
   alreadyCollected: { today: "Déjà retirée à {{time}}", earlier: "Déjà retirée le {{time}}" },
   scannedBy: "Scanné {{time}} par {{name}}",
   collectedBy: "Remise {{time}} par {{name}}",
+  notATicket: "Ce n'est pas un billet",
   ticketFor: "Billet pour {{title}}",
   position: "Billet {{position}} sur {{total}}",
   positionSuffix: "billet {{position}} sur {{total}}",

@@ -1,5 +1,4 @@
-import { tzOffset } from "@date-fns/tz";
-import { toInstant } from "@foyer/contract/core/time";
+import { getZoneOffsetMs, toInstant } from "@foyer/contract/core/time";
 import type { timeSeriesSchema } from "@foyer/contract/eventStatistics";
 import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
 import type * as z from "zod";
@@ -35,18 +34,19 @@ export function buildTimeSeries(
 
   const intervalMinutes = chooseIntervalMinutes(last.getTime() - first.getTime());
   const isDaily = intervalMinutes >= minutesInDay;
-  const firstOffsetMinutes = tzOffset(timeZone, first);
+  const intervalMs = intervalMinutes * millisecondsInMinute;
+  const firstOffsetMs = getZoneOffsetMs(timeZone, first.getTime());
 
   function getBucketIndex(instant: Date): number {
-    const offsetMinutes = isDaily ? tzOffset(timeZone, instant) : firstOffsetMinutes;
-    return Math.floor((instant.getTime() / millisecondsInMinute + offsetMinutes) / intervalMinutes);
+    const offsetMs = isDaily ? getZoneOffsetMs(timeZone, instant.getTime()) : firstOffsetMs;
+    return Math.floor((instant.getTime() + offsetMs) / intervalMs);
   }
 
   function getBucketStart(index: number): Date {
-    const wallClockMs = index * intervalMinutes * millisecondsInMinute;
+    const wallClockMs = index * intervalMs;
     return isDaily
       ? toInstant(new Date(wallClockMs).toISOString().slice(0, 10), "00:00", timeZone)
-      : new Date(wallClockMs - firstOffsetMinutes * millisecondsInMinute);
+      : new Date(wallClockMs - firstOffsetMs);
   }
 
   const countsByIndex = new Map<number, number>();

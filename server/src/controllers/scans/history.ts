@@ -8,8 +8,6 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import { requireRow } from "../../database/errors.ts";
 import { mapPage, preparePagedQuery } from "../../database/pagination.ts";
-import { memberships } from "../../models/memberships.ts";
-import { orders } from "../../models/orders.ts";
 import { isCheckIn, scans } from "../../models/scans.ts";
 import { tickets } from "../../models/tickets.ts";
 import { users } from "../../models/users.ts";
@@ -17,7 +15,6 @@ import type { AuthenticatedUser } from "../auth/sessions.ts";
 import { requireEvent } from "../events/readEvents.ts";
 
 const holders = alias(users, "holders");
-const HOLDER_ID = sql`coalesce(${tickets.userId}, ${orders.userId}, ${memberships.userId})`;
 
 const selectScanPage = preparePagedQuery(
   "select_event_scans",
@@ -33,9 +30,7 @@ const selectScanPage = preparePagedQuery(
       .from(scans)
       .innerJoin(users, eq(users.id, scans.scannedBy))
       .leftJoin(tickets, eq(tickets.id, scans.ticketId))
-      .leftJoin(orders, eq(orders.id, scans.orderId))
-      .leftJoin(memberships, eq(memberships.id, scans.membershipId))
-      .leftJoin(holders, eq(holders.id, HOLDER_ID))
+      .leftJoin(holders, eq(holders.id, tickets.userId))
       .where(and(eq(scans.eventId, sql.placeholder("eventId")), afterCursor))
       .orderBy(...orderBy)
       .limit(limit),

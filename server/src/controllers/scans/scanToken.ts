@@ -63,12 +63,13 @@ export async function scanToken(
 ): Promise<ScanResponse> {
   const { database, clock } = context;
   const evaluation = await evaluateToken(context, request);
+  const { ticket, order, card } = evaluation;
   const scan: ScanRow = {
     ...evaluation.outcome,
     id: deriveScanRowId(request),
-    eventId: request.eventId ?? evaluation.ticket?.eventId ?? null,
-    ticketId: evaluation.ticket?.id ?? null,
-    orderId: evaluation.order?.id ?? null,
+    eventId: order || card ? null : (request.eventId ?? ticket?.eventId ?? null),
+    ticketId: ticket?.id ?? null,
+    orderId: order?.id ?? null,
     membershipId: evaluation.membershipId ?? null,
     scannedAt: clock.now(),
     scannedBy: staff.id,
