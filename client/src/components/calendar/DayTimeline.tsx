@@ -11,6 +11,7 @@ import { TimelineItem } from "./TimelineItem";
 
 const HOUR_HEIGHT = 64;
 const LABEL_FONT_SCALE = 1.2;
+const MARKER_CLEARANCE_MINUTES = 16;
 
 interface DayTimelineProps {
   date: string;
@@ -39,6 +40,13 @@ export function DayTimeline({
     return (minute / minutesInHour - (hours[0] ?? 0)) * hourHeight;
   }
 
+  function isUnderMarker(hour: number): boolean {
+    return (
+      currentMinute !== null &&
+      Math.abs(hour * minutesInHour - currentMinute) < MARKER_CLEARANCE_MINUTES
+    );
+  }
+
   return (
     <View
       className="rounded-card bg-surface py-4"
@@ -52,9 +60,9 @@ export function DayTimeline({
             maxFontSizeMultiplier={LABEL_FONT_SCALE}
             className="-mt-2 w-14 text-center"
           >
-            {`${String(hour).padStart(2, "0")}:00`}
+            {!isUnderMarker(hour) && `${String(hour).padStart(2, "0")}:00`}
           </Text>
-          <View className="h-px flex-1 bg-border" />
+          <View className="mr-2 h-px flex-1 bg-border" />
         </View>
       ))}
       <View className="absolute bottom-4 left-14 right-1.5 top-4">
@@ -73,13 +81,13 @@ export function DayTimeline({
           </View>
         ))}
       </View>
-      {currentMinute !== null && (
+      {currentTime !== null && (
         <View
           accessible
           role="img"
           aria-label={t("calendar.currentTime", { time: currentTime })}
           className="absolute left-1 right-0 h-8 flex-row items-center"
-          style={{ top: getOffset(currentMinute), pointerEvents: "none" }}
+          style={{ top: getOffset(focusMinute), pointerEvents: "none" }}
         >
           <View className="w-12 items-center rounded-full bg-danger py-0.5">
             <Text variant="micro" tone="onAccent" maxFontSizeMultiplier={LABEL_FONT_SCALE}>

@@ -3,10 +3,12 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FloatingButton } from "../../components/buttons/FloatingButton";
+import { SourceIcon } from "../../components/calendar/SourceIcon";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
 import { PagedList } from "../../components/lists/PagedList";
+import { Text } from "../../components/text/Text";
 import { useFormatters } from "../../formatting/useFormatters";
 import type { ScreenProps } from "../../routes/navigation";
 import { useMenuDays } from "../../services/menuDays";
@@ -15,7 +17,7 @@ const PERIODS: MenuPeriod[] = ["upcoming", "past"];
 
 export function ConsoleMenusScreen({ navigation }: ScreenProps<"ConsoleMenus">): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatLongDate } = useFormatters();
   const [period, setPeriod] = useState<MenuPeriod>("upcoming");
   const query = useMenuDays(period);
   const periodOptions = PERIODS.map((value) => ({
@@ -44,10 +46,15 @@ export function ConsoleMenusScreen({ navigation }: ScreenProps<"ConsoleMenus">):
         }}
         renderItem={({ id, date, venue, lunch, dinner }) => (
           <ListRow
-            title={`${formatDate(date)} · ${venue}`}
-            subtitle={[...lunch, ...dinner].join(" · ")}
+            title={formatLongDate(date)}
+            leading={<SourceIcon source="menu" />}
+            subtitle={venue}
             onPress={() => navigation.navigate("EditMenu", { menuDayId: id })}
-          />
+          >
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {[...lunch, ...dinner].join(" · ")}
+            </Text>
+          </ListRow>
         )}
       />
     </Screen>
