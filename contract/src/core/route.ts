@@ -12,6 +12,8 @@ export interface RouteDefinition {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Name of the file field of a multipart body, which the handler reads itself. */
+  fileField?: string;
   /** JSON response; keys that it does not declare are stripped. Without it the route answers 204. */
   response?: z.ZodType;
   /** Content type of a response that is not JSON. */

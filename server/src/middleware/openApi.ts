@@ -22,6 +22,10 @@ function describeRoute(route: RouteDefinition): FastifySchema {
     params: route.params,
     querystring: route.query,
     body: route.body,
+    ...(route.fileField && {
+      consumes: ["multipart/form-data"],
+      body: z.object({ [route.fileField]: z.file() }),
+    }),
     response: { ...describeSuccess(route), default: errorBodySchema },
   };
 }
@@ -37,7 +41,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       const definition = document.route.config?.definition;
       return jsonSchemaTransform({
         ...document,
-        schema: definition ? describeRoute(definition) : { hide: true },
+        schema: definition ? describeRoute(definition) : {},
       });
     },
   });
