@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { ticketSalesRoutes } from "@foyer/contract/checkout";
 import { scanRoutes } from "@foyer/contract/scan";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { beforeEach, describe, expect, it } from "vitest";
 import { expectApiError, setUpTestServer } from "../../../../test/support/apiTest.ts";
 import { insertEvent, readRow, startCheckout } from "../../../../test/support/checkoutFixtures.ts";
 import { createTicketHolder, sendScan } from "../../../../test/support/eventFixtures.ts";
+import { runTransaction } from "../../database/connection.ts";
 import { events } from "../../models/events.ts";
 import { tickets } from "../../models/tickets.ts";
 
@@ -25,6 +26,26 @@ beforeEach(async () => {
 
 function scanTicket(options = {}) {
   return sendScan(staff, ticket.qrToken, { eventId, ...options });
+}
+
+/** Sends 20 scans, and holds the ticket's lock until several of them have read it as paid. */
+async function scanConcurrently(options = {}) {
+  const requests = await runTransaction(server.database, async (transaction) => {
+    await transaction.select().from(tickets).where(eq(tickets.id, ticket.id)).for("no key update");
+    const pendingRequests = Array.from({ length: 20 }, () => scanTicket(options));
+    await expect
+      .poll(() => countBlockedConnections(transaction), { timeout: 20_000 })
+      .toBeGreaterThan(1);
+    return pendingRequests;
+  });
+  return Promise.all(requests);
+}
+
+async function countBlockedConnections(transaction) {
+  await transaction.execute(sql`select pg_stat_clear_snapshot()`);
+  const { rowCount } = await transaction.execute(sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+  return rowCount;
 }
 
 function readTicket() {
@@ -57,7 +78,7 @@ describe("scanning a ticket", () => {
   });
 
   it("returns valid to exactly one of 20 concurrent scanners", async () => {
-    const scans = await Promise.all(Array.from({ length: 20 }, () => scanTicket()));
+    const scans = await scanConcurrently();
     expect(scans.map((scan) => scan.result).sort()).toEqual([
       ...Array(19).fill("already_used"),
       "valid",
@@ -67,7 +88,7 @@ describe("scanning a ticket", () => {
 
   it("returns the first answer to concurrent and later retries of a scanId", async () => {
     const scanId = randomUUID();
-    const scans = await Promise.all(Array.from({ length: 20 }, () => scanTicket({ scanId })));
+    const scans = await scanConcurrently({ scanId });
     const retry = await scanTicket({ scanId: scanId.toUpperCase() });
     expect(retry.result).toBe("valid");
     expect(scans).toEqual(Array(20).fill(retry));
