@@ -52,6 +52,10 @@ const RESPONSES = {
   "/card": { membership: null },
 };
 
+process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
+jest.requireActual("./index");
+const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
+
 test("the production entry signs in, opens a tapped push, shows each tab and signs out", async () => {
   jest.useFakeTimers();
   const consoleError = jest.spyOn(console, "error");
@@ -62,9 +66,6 @@ test("the production entry signs in, opens a tapped push, shows each tab and sig
     const data = JSON.stringify(RESPONSES[path] ?? { items: [], nextCursor: null });
     return { status: 200, headers: {}, data, config };
   };
-  process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
-  jest.requireActual("./index");
-  const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
   render(<Root />);
 
   fireEvent.changeText(

@@ -4,7 +4,6 @@ import { nativeCoreAdapters } from "./core";
 import { nativeFormsAdapters } from "./forms";
 import { nativeHubAdapters } from "./hub";
 import { nativeMediaAdapters } from "./media";
-import { nativeMediaConsoleAdapters } from "./mediaConsole";
 import { nativeScannerAdapters } from "./scanner";
 import { nativeTicketsAdapters } from "./tickets";
 import type { Adapters } from "./useAdapters";
@@ -16,7 +15,6 @@ export const nativeAdapters: Adapters = {
   ...nativeFormsAdapters,
   ...nativeHubAdapters,
   ...nativeMediaAdapters,
-  ...nativeMediaConsoleAdapters,
   ...nativeScannerAdapters,
   ...nativeTicketsAdapters,
 };

@@ -5,7 +5,6 @@ import type { CoreAdapters } from "./core";
 import type { FormsAdapters } from "./forms";
 import type { HubAdapters } from "./hub";
 import type { MediaAdapters } from "./media";
-import type { MediaConsoleAdapters } from "./mediaConsole";
 import type { ScannerAdapters } from "./scanner";
 import type { TicketsAdapters } from "./tickets";
 
@@ -16,7 +15,6 @@ export type Adapters = AccountAdapters &
   FormsAdapters &
   HubAdapters &
   MediaAdapters &
-  MediaConsoleAdapters &
   ScannerAdapters &
   TicketsAdapters;
 

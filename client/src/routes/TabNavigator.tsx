@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ComponentType, ReactElement } from "react";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+import type { ComponentType, PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ErrorBoundary } from "../components/feedback/ErrorBoundary";
 import type { IconName } from "../components/graphics/Icon";
 import { TabBar } from "../components/layout/TabBar";
@@ -25,6 +27,17 @@ const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[
 
 export const TAB_PATHS = Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()]));
 
+/** A browser keeps unselected tabs in the page, where the keyboard would reach their controls. */
+function TabScene({ children }: PropsWithChildren): ReactElement {
+  const { key } = useRoute();
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
+  return (
+    <View className={isSelected ? "flex-1" : "flex-1 web:invisible"}>
+      <ErrorBoundary header="none">{children}</ErrorBoundary>
+    </View>
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const tabs = TABS.map(({ name, icon }) => ({ name, icon, label: t(`navigation.tabs.${name}`) }));
@@ -33,7 +46,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary header="none">{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => (
         <>
           <MiniPlayer />

@@ -56,13 +56,6 @@ export function setRouteData<Route extends RouteDefinition>(
   setQueryData(getQueryKey(route, request), data, persistence);
 }
 
-export function removeRouteData<Route extends RouteDefinition>(
-  route: Route,
-  request: ApiRequest<Route>,
-): void {
-  queryClient.removeQueries({ queryKey: getQueryKey(route, request), exact: true });
-}
-
 /** Returns the first match in the loaded pages of `route`, whatever their request. */
 export function findPagedItem<Route extends RouteDefinition>(
   route: Route,

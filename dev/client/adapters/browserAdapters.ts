@@ -5,7 +5,6 @@ import { browserCoreAdapters } from "./core";
 import { browserFormsAdapters } from "./forms";
 import { browserHubAdapters } from "./hub";
 import { browserMediaAdapters } from "./media";
-import { browserMediaConsoleAdapters } from "./mediaConsole";
 import { browserScannerAdapters } from "./scanner";
 import { browserTicketsAdapters } from "./tickets";
 
@@ -16,7 +15,6 @@ export const browserAdapters: Adapters = {
   ...browserFormsAdapters,
   ...browserHubAdapters,
   ...browserMediaAdapters,
-  ...browserMediaConsoleAdapters,
   ...browserScannerAdapters,
   ...browserTicketsAdapters,
 };

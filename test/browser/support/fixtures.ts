@@ -62,7 +62,8 @@ export const test = base.extend<{
         locale: device.language === "fr" ? "fr-FR" : "en-GB",
         viewport: device.viewport ?? { width: 390, height: 844 },
         timezoneId: device.timeZone ?? "Europe/Paris",
-        permissions: device.permissions,
+        // Chromium takes a page that was relayed while offline for a public site.
+        permissions: ["local-network-access", ...(device.permissions ?? [])],
         storageState: { cookies: [], origins: [{ origin: appOrigin, localStorage }] },
       });
       contexts.push(context);

@@ -10,7 +10,7 @@ export const auth: Translation<typeof english> = {
   sendCode: "Recevoir un code",
   terms: "Conditions d'utilisation",
   privacy: "Politique de confidentialité",
-  checkInbox: "Consultez vos e-mails",
+  checkInbox: "Consultez votre messagerie",
   codeSentTo: "Saisissez le code à 6 chiffres envoyé à",
   code: "Code de connexion",
   signIn: "Se connecter",
