@@ -45,7 +45,8 @@ export function hasMembershipBetween(
 ): SQL<boolean> {
   const condition = sql`${memberships.userId} = ${userId} and ${memberships.revokedAt} is null
     and ${memberships.validTo} >= ${firstDate} and ${memberships.validFrom} <= ${lastDate}`;
-  return sql<boolean>`exists (select from ${memberships} where ${condition})`;
+  // Without `offset 0`, PostgreSQL hashes every membership to answer for one page of users.
+  return sql<boolean>`exists (select from ${memberships} where ${condition} offset 0)`;
 }
 
 /** The rule behind the `member` role. `today` is a date in the school's time zone. */
