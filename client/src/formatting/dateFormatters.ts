@@ -7,6 +7,7 @@ import { enGB } from "date-fns/locale/en-GB";
 import { fr } from "date-fns/locale/fr";
 import { setISODay } from "date-fns/setISODay";
 import type { TFunction } from "i18next";
+import { getServerTime } from "../services/serverClock";
 
 /** An ISO instant, a `YYYY-MM-DD` calendar date, epoch milliseconds or a `Date`. */
 export type DateValue = string | number | Date;
@@ -64,7 +65,7 @@ export function createDateFormatters(
 
   function formatDay(value: DateValue, pattern: string): string {
     const isCurrentYear = getCalendarDate(value).startsWith(
-      getCalendarDate(Date.now()).slice(0, 4),
+      getCalendarDate(getServerTime()).slice(0, 4),
     );
     return formatPattern(value, isCurrentYear ? pattern : `${pattern} yyyy`);
   }
@@ -90,17 +91,19 @@ export function createDateFormatters(
     formatFullDate: (value) => formatPattern(value, "d MMM yyyy"),
     formatMonth: (value) => capitalizeText(formatPattern(value, "LLLL yyyy")),
     formatWeekday: (weekday, width = "long") =>
-      capitalizeText(format(setISODay(Date.now(), weekday), WEEKDAY_PATTERNS[width], { locale })),
+      capitalizeText(
+        format(setISODay(getServerTime(), weekday), WEEKDAY_PATTERNS[width], { locale }),
+      ),
     formatTimestamp: (value) =>
-      getCalendarDate(value) === getCalendarDate(Date.now())
+      getCalendarDate(value) === getCalendarDate(getServerTime())
         ? formatTime(value)
         : formatDateTime(value),
     formatTimeRange: (start, end) => `${formatTime(start)} – ${formatTime(end)}`,
     formatRelativeTime: (value) => {
       const date = new Date(value);
-      if (Math.abs(date.getTime() - Date.now()) < millisecondsInMinute)
+      if (Math.abs(date.getTime() - getServerTime()) < millisecondsInMinute)
         return t("common.units.justNow");
-      return formatDistanceStrict(date, Date.now(), {
+      return formatDistanceStrict(date, getServerTime(), {
         locale,
         addSuffix: true,
         roundingMethod: "floor",

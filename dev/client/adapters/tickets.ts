@@ -7,7 +7,7 @@ const PAYMENT_FINISHED_MESSAGE = "foyer-payment-finished";
 function presentPage(paymentUrl: string): Promise<void> {
   const dialog = document.createElement("dialog");
   dialog.ariaLabel = i18n.t("tickets.checkout.payment");
-  dialog.style.cssText = `display: flex; flex-direction: column; width: 358px; height: 520px; margin: auto; border-radius: 24px; background: ${PALETTES.light.background}`;
+  dialog.style.cssText = `display: flex; flex-direction: column; width: 358px; height: 520px; margin: auto; border-radius: 24px; box-shadow: 0 0 0 100vmax #0007; background: ${PALETTES.light.background}`;
 
   const closeButton = document.createElement("button");
   closeButton.textContent = i18n.t("common.close");

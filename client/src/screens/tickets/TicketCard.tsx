@@ -22,7 +22,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactElement {
       <Cover url={event.coverUrl} seed={event.id} className="h-14 w-full" />
       <View className="gap-0.5 p-4">
         <View className="flex-row items-start gap-2">
-          <Text variant="headline" className="flex-1" numberOfLines={3}>
+          <Text variant="headline" className="flex-1" numberOfLines={2}>
             {event.title}
           </Text>
           <TicketStatusBadge status={status} />

@@ -37,7 +37,7 @@ export const common: Translation<typeof english> = {
   noResults: "Aucun résultat",
   noResultsHint: "Vérifiez l'orthographe ou essayez avec moins de mots.",
   form: {
-    checkFields: "Certains champs sont à corriger",
+    checkFields: "Des champs sont à corriger",
     discardTitle: "Abandonner vos modifications ?",
     discardMessage: "Votre saisie n'a pas été enregistrée.",
     discard: "Abandonner",
