@@ -1,3 +1,4 @@
+import { mediaItemRoutes } from "@foyer/contract/mediaItems";
 import { profileRoutes } from "@foyer/contract/profile";
 import { systemRoutes } from "@foyer/contract/system";
 import { expect, test } from "vitest";
@@ -32,6 +33,15 @@ test.each([
   });
   expect((await expectApiError(request, "validation_failed")).fields).toEqual({
     displayName: expectedMessage,
+  });
+});
+
+test("treats an empty query parameter as absent", async () => {
+  const client = await server.createUser();
+  const query = { limit: "", cursor: "", type: "", query: "" };
+  expect(await client.callRoute(mediaItemRoutes.list, { query })).toEqual({
+    items: [],
+    nextCursor: null,
   });
 });
 

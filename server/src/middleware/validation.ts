@@ -6,6 +6,11 @@ import { getRequestLanguage } from "./language.ts";
 
 const MAX_REPORTED_ISSUES = 20;
 
+/** `?limit=&type=` means that neither is set. */
+function omitEmptyParameters(query: unknown): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ""));
+}
+
 /** Parses one part of `request`, or throws `validation_failed` with a message per field. */
 export function parseRequestPart(
   request: FastifyRequest,
@@ -13,7 +18,8 @@ export function parseRequestPart(
   schema: z.ZodType | undefined,
 ): unknown {
   if (!schema) return undefined;
-  const result = schema.safeParse(request[part], {
+  const input = part === "query" ? omitEmptyParameters(request.query) : request[part];
+  const result = schema.safeParse(input, {
     error: (issue) => createErrorMap(getRequestLanguage(request))(issue),
   });
   if (result.success) return result.data;
