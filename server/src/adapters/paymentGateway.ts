@@ -34,7 +34,7 @@ export interface Webhook {
 /** A card processor. docs/payment-module.md shows how to write one. */
 export interface PaymentGateway {
   createPayment(request: PaymentRequest): Promise<Payment>;
-  /** Returns the cents captured, not reduced by refunds; 0 while unpaid or declined. */
+  /** Returns the cents captured, not reduced by refunds; 0 if unpaid, declined or expired. */
   getCapturedAmount(paymentId: string): Promise<number>;
   /** Resolves once the processor has accepted the refund. */
   refundPayment(request: RefundRequest): Promise<void>;

@@ -1,4 +1,4 @@
-import { lte, sql } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import { checkouts } from "../../models/checkouts.ts";
@@ -23,12 +23,15 @@ function buildNextCheckAt(instant: Date): SQL {
 }
 
 /** Moving `nextCheckAt` is the claim: other processes skip the row, and a crash only delays it. */
-function claimDueCheckouts({ database, clock }: AppContext): Promise<CheckoutRow[]> {
+function claimDueCheckouts(
+  { database, clock }: AppContext,
+  condition: SQL | undefined,
+): Promise<CheckoutRow[]> {
   const now = clock.now();
   const dueIds = database
     .select({ id: checkouts.id })
     .from(checkouts)
-    .where(lte(checkouts.nextCheckAt, now))
+    .where(and(lte(checkouts.nextCheckAt, now), condition))
     .orderBy(checkouts.nextCheckAt)
     .limit(GATEWAY_BATCH_SIZE)
     .for("no key update", { skipLocked: true });
@@ -50,9 +53,24 @@ async function reconcileCheckout(context: AppContext, checkout: CheckoutRow): Pr
 }
 
 /** Expires overdue checkouts, and finds the payments whose webhook and confirm call never came. */
-export function reconcileCheckouts(context: AppContext): Promise<void> {
+export function reconcileCheckouts(context: AppContext, condition?: SQL): Promise<void> {
   return drainBatches(async () => {
-    const dueCheckouts = await claimDueCheckouts(context);
+    const dueCheckouts = await claimDueCheckouts(context, condition);
     return Promise.all(dueCheckouts.map((checkout) => reconcileCheckout(context, checkout)));
   });
+}
+
+/**
+ * Reconciles overdue reservations alone. After sales open, thousands of waiting checkouts are due
+ * for a gateway call too, and the capacity that they wait for must not queue behind them.
+ */
+export function expireReservations(context: AppContext): Promise<void> {
+  return reconcileCheckouts(
+    context,
+    and(
+      eq(checkouts.status, "pending"),
+      eq(checkouts.isReserved, true),
+      lte(checkouts.expiresAt, context.clock.now()),
+    ),
+  );
 }
