@@ -40,15 +40,24 @@ export const endReasonSchema = z.enum([
 ]);
 export type EndReason = z.output<typeof endReasonSchema>;
 
-/** Case and surrounding spaces are ignored, and a blank code means no coupon. */
-const couponCodeSchema = createTextSchema({ min: 0, max: 100 }).toUpperCase().nullish();
+/**
+ * A sale that needs no card is complete at once, so a repeat finds no pending checkout. With the
+ * same key, it returns the first sale instead of making a second.
+ */
+const idempotencyKeySchema = idSchema.optional();
+
+const commonRequestFields = {
+  /** Case and surrounding spaces are ignored, and a blank code means no coupon. */
+  couponCode: createTextSchema({ min: 0, max: 100 }).toUpperCase().nullish(),
+  idempotencyKey: idempotencyKeySchema,
+};
 
 export const checkoutRequestSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("ticket"),
     eventId: idSchema,
     qty: z.int().min(1).max(MAX_TICKET_QUANTITY).default(1),
-    couponCode: couponCodeSchema,
+    ...commonRequestFields,
   }),
   z.object({
     kind: z.literal("order"),
@@ -56,9 +65,9 @@ export const checkoutRequestSchema = z.discriminatedUnion("kind", [
       .array(z.object({ productId: idSchema, qty: z.int().min(1).max(MAX_LINE_QUANTITY) }))
       .min(1)
       .max(MAX_ORDER_LINES),
-    couponCode: couponCodeSchema,
+    ...commonRequestFields,
   }),
-  z.object({ kind: z.literal("membership"), planId: idSchema, couponCode: couponCodeSchema }),
+  z.object({ kind: z.literal("membership"), planId: idSchema, ...commonRequestFields }),
 ]);
 export type CheckoutRequest = z.input<typeof checkoutRequestSchema>;
 export type ParsedCheckoutRequest = z.output<typeof checkoutRequestSchema>;
@@ -119,6 +128,7 @@ export function toCheckoutRequest({
 export const issueTicketSchema = z.object({
   userId: idSchema,
   paymentMethod: staffPaymentMethodSchema,
+  idempotencyKey: idempotencyKeySchema,
 });
 
 export const checkoutRoutes = {

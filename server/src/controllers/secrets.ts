@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from "node:crypto";
+import { createHmac, hash, randomBytes } from "node:crypto";
 import type { AppContext } from "../context.ts";
 
 /** Returns 32 random URL-safe characters (192 bits), for session and QR tokens. */
@@ -13,4 +13,12 @@ export function computeHmac(
   value: string,
 ): string {
   return createHmac("sha256", config.APP_SECRET).update(`${purpose}\n${value}`).digest("base64url");
+}
+
+/** Hashes both into a UUID, so that a key reused for another `subject` never finds the first row. */
+export function deriveRowId(idempotencyKey: string, subject: string): string {
+  return hash("sha256", idempotencyKey + subject).replace(
+    /(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    "$1-$2-$3-$4-$5",
+  );
 }

@@ -1,6 +1,7 @@
-import { checkoutRoutes } from "@foyer/contract/checkout";
+import { randomUUID } from "node:crypto";
+import { checkoutRoutes, RESERVATION_TTL_SECONDS } from "@foyer/contract/checkout";
 import { eventRoutes } from "@foyer/contract/events";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { payCheckout } from "../../../../dev/server/purchases.ts";
 import { expectApiError } from "../../../../test/support/apiTest.ts";
 import {
@@ -17,6 +18,8 @@ import {
 import { setUpAuditedServer } from "../../../../test/support/moneyInvariants.ts";
 import { events } from "../../models/events.ts";
 import { tickets } from "../../models/tickets.ts";
+import { GATEWAY_BATCH_SIZE } from "./batches.ts";
+import { expireReservations } from "./reconciliation.ts";
 
 const server = setUpAuditedServer();
 
@@ -143,6 +146,41 @@ it("gives one free ticket for a buyer's concurrent requests", async () => {
     ...Array(5).fill(409),
   ]);
   expect(await readRow(server, events, event.id)).toMatchObject({ soldCount: 1 });
+});
+
+it.each([1, 5])(
+  "returns one free checkout for concurrent requests with one idempotencyKey at maxTicketsPerUser %i",
+  async (maxTicketsPerUser) => {
+    const { event, body, buyer } = await setUpSale(server, { priceRegular: 0, maxTicketsPerUser });
+    const request = { ...body, idempotencyKey: randomUUID() };
+    const responses = await Promise.all([1, 2, 3, 4].map(() => startCheckout(buyer, request)));
+    const laterResponse = await startCheckout(buyer, request);
+    expect(laterResponse.status).toBe("paid");
+    expect(responses).toEqual(Array(4).fill(laterResponse));
+    expect(await readRow(server, events, event.id)).toMatchObject({ soldCount: 1 });
+  },
+);
+
+it("expires a reservation without waiting for the checkouts that are due before it", async () => {
+  const contestedSale = await setUpSale(server, { capacity: 1 });
+  await startCheckout(contestedSale.buyer, contestedSale.body);
+  const waitingPaymentIds = [];
+  for (const waitingBuyer of await createUsers(server, 2 * GATEWAY_BATCH_SIZE)) {
+    const checkout = await startCheckout(waitingBuyer, contestedSale.body);
+    waitingPaymentIds.push((await readPayment(server, checkout)).paymentId);
+  }
+  const { event, body, buyer } = await setUpSale(server);
+  await startCheckout(buyer, body);
+  const gatewaySpy = vi.spyOn(server.paymentGateway, "getCapturedAmount");
+  onTestFinished(() => gatewaySpy.mockRestore());
+  gatewaySpy.mockImplementation(async (id) => {
+    if (waitingPaymentIds.includes(id)) throw new Error("injected gateway error");
+    return 0;
+  });
+
+  server.clock.advanceSeconds(RESERVATION_TTL_SECONDS);
+  await expireReservations(server.context);
+  await expect.poll(() => readRow(server, events, event.id)).toMatchObject({ reservedCount: 0 });
 });
 
 it("refuses a capacity below soldCount + reservedCount", async () => {

@@ -5,6 +5,7 @@ import { paymentRoutes } from "@foyer/contract/payments";
 import { addSeconds } from "date-fns/addSeconds";
 import type { AppContext } from "../../context.ts";
 import type { CheckoutRow } from "../../models/checkouts.ts";
+import { deriveRowId } from "../secrets.ts";
 import { callGateway } from "./gateway.ts";
 import type { Buyer, Offer } from "./offers/offer.ts";
 import { priceOffer } from "./quote.ts";
@@ -28,19 +29,27 @@ export interface CheckoutDraft extends CheckoutRow {
   issuedBy: string | null;
 }
 
+/** The id under which a sale that needs no card is stored, if its request has a key. */
+export function getIdempotentCheckoutId({ buyer, request }: Purchase): string | undefined {
+  return request.idempotencyKey && deriveRowId(request.idempotencyKey, buyer.id);
+}
+
 /**
  * Prices `offer` and creates its payment. The gateway is called before anything is stored, so its
  * failure reserves nothing, and a payment whose draft is never stored is shown to nobody.
  */
 export async function draftCheckout(
   context: AppContext,
-  { buyer, request, staffSale }: Purchase,
+  purchase: Purchase,
   offer: Offer,
 ): Promise<CheckoutDraft> {
+  const { buyer, request, staffSale } = purchase;
   const pricing = await priceOffer(context, buyer, offer, request);
   const now = context.clock.now();
+  const paymentMethod = staffSale?.paymentMethod ?? (pricing.total === 0 ? "free" : "card");
   const draft: CheckoutDraft = {
-    id: randomUUID(),
+    // The gateway needs a new id for each payment.
+    id: (paymentMethod !== "card" && getIdempotentCheckoutId(purchase)) || randomUUID(),
     userId: buyer.id,
     kind: request.kind,
     status: "pending",
@@ -54,7 +63,7 @@ export async function draftCheckout(
     planId: null,
     validFrom: null,
     validTo: null,
-    paymentMethod: staffSale?.paymentMethod ?? (pricing.total === 0 ? "free" : "card"),
+    paymentMethod,
     paymentId: null,
     clientSecret: null,
     paymentUrl: null,

@@ -108,6 +108,7 @@ export async function insertCheckout(
     pickupToken: orderId && generateToken(),
   }).catch((error: unknown) => {
     const isDuplicate =
+      isConstraintViolation(error, "checkouts_pkey") ||
       isConstraintViolation(error, PENDING_CHECKOUT_CONSTRAINT) ||
       isConstraintViolation(error, TICKET_SEQUENCE_CONSTRAINT);
     throw isDuplicate ? new ApiError("checkout_conflict") : error;

@@ -1,11 +1,13 @@
 import { ApiError } from "@foyer/contract/errors/ApiError";
+import { eq } from "drizzle-orm";
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import type { Database } from "../../database/connection.ts";
+import { checkouts } from "../../models/checkouts.ts";
 import type { CheckoutRow } from "../../models/checkouts.ts";
 import { coupons } from "../../models/coupons.ts";
 import { reserveCapacity } from "./capacity.ts";
-import { draftCheckout } from "./draft.ts";
+import { draftCheckout, getIdempotentCheckoutId } from "./draft.ts";
 import type { CheckoutDraft, Purchase } from "./draft.ts";
 import { fulfilCheckout } from "./fulfilment.ts";
 import { insertCheckout } from "./insertCheckout.ts";
@@ -67,9 +69,23 @@ function storeCheckout(
   });
 }
 
+async function findIdempotentCheckout(
+  { database }: AppContext,
+  purchase: Purchase,
+): Promise<CheckoutRow | undefined> {
+  const id = getIdempotentCheckoutId(purchase);
+  if (!id) return undefined;
+  const [checkout] = await database.select().from(checkouts).where(eq(checkouts.id, id));
+  return checkout;
+}
+
 async function attemptCheckout(context: AppContext, purchase: Purchase): Promise<CheckoutRow> {
   const { buyer, request, staffSale } = purchase;
   const offer = await loadOffer(context, buyer, request, staffSale !== undefined);
+  // Read after the offer, so that a refusal is never caused by this request's own first attempt.
+  const storedCheckout = await findIdempotentCheckout(context, purchase);
+  if (storedCheckout) return storedCheckout;
+
   const repeated = staffSale ? null : findRepeatedCheckout(context, offer, request);
   if (repeated) {
     const canReserve = !repeated.isReserved && offer.isReservable;

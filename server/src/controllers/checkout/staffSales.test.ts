@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { checkoutRoutes, ticketSalesRoutes } from "@foyer/contract/checkout";
 import { describe, expect, it } from "vitest";
 import { completePurchase } from "../../../../dev/server/purchases.ts";
@@ -11,6 +12,7 @@ import {
 } from "../../../../test/support/checkoutFixtures.ts";
 import { setUpAuditedServer } from "../../../../test/support/moneyInvariants.ts";
 import type { TestServer } from "../../../../test/support/testServer.ts";
+import { events } from "../../models/events.ts";
 import { tickets } from "../../models/tickets.ts";
 import { issueMembership } from "./staffSales.ts";
 
@@ -19,11 +21,12 @@ async function sendIssueRequest(
   eventId: string,
   userId: string,
   paymentMethod = "cash",
+  idempotencyKey?: string,
 ) {
   const staff = await server.signInAs("staff");
   return staff.sendRequest(ticketSalesRoutes.issue, {
     params: { id: eventId },
-    body: { userId, paymentMethod },
+    body: { userId, paymentMethod, idempotencyKey },
   });
 }
 
@@ -52,6 +55,20 @@ describe("issueTicket", () => {
       await expectApiError(sendIssueRequest(server, event.id, holder.id), "ticket_limit_reached");
     },
   );
+
+  it("issues one ticket per student for requests with the same idempotencyKey", async () => {
+    const { event, buyer } = await setUpSale(server, { maxTicketsPerUser: 5 });
+    const otherStudent = await server.createUser();
+    const idempotencyKey = randomUUID();
+    const ticketIds = [];
+    for (const { id } of [buyer, buyer, otherStudent]) {
+      const response = await sendIssueRequest(server, event.id, id, "cash", idempotencyKey);
+      ticketIds.push(response.json().ticketId);
+    }
+    expect(ticketIds[1]).toBe(ticketIds[0]);
+    expect(await readRow(server, tickets, ticketIds[2])).toMatchObject({ userId: otherStudent.id });
+    expect(await readRow(server, events, event.id)).toMatchObject({ soldCount: 2 });
+  });
 
   it("takes over the student's own reservation while the gateway is down, and nobody else's", async () => {
     const { event, body, buyer } = await setUpSale(server, { capacity: 1 });

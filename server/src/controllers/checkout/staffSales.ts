@@ -37,9 +37,13 @@ async function recordStaffSale(
 export async function issueTicket(
   context: AppContext,
   staff: { id: string },
-  { eventId, ...recipient }: Recipient & { eventId: string },
+  {
+    eventId,
+    idempotencyKey,
+    ...recipient
+  }: Recipient & { eventId: string; idempotencyKey?: string },
 ): Promise<{ ticketId: string; paidAmount: number }> {
-  const request = { kind: "ticket", eventId, qty: 1 } as const;
+  const request = { kind: "ticket", eventId, qty: 1, idempotencyKey } as const;
   const checkout = await recordStaffSale(context, staff, recipient, request);
   return { ticketId: requireRow(checkout.ticketIds), paidAmount: checkout.total };
 }
