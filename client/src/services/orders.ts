@@ -9,10 +9,11 @@ import type { PagedQuery, RouteMutation } from "./routeHooks";
 
 const POLL_INTERVAL_MS = 5000;
 
-function sortUncollectedFirst(orders: Order[]): Order[] {
+/** Uncollected orders first. Every abandoned or replaced checkout leaves a cancelled one behind. */
+function selectListedOrders(orders: Order[]): Order[] {
   return [
     ...orders.filter(isAwaitingPickup),
-    ...orders.filter((order) => !isAwaitingPickup(order)),
+    ...orders.filter((order) => !isAwaitingPickup(order) && order.status !== "cancelled"),
   ];
 }
 
@@ -20,7 +21,7 @@ export function useMyOrders(): UseQueryResult<Order[]> {
   return useAllItemsQuery(
     orderRoutes.list,
     {},
-    { persistence: "permanent", select: sortUncollectedFirst },
+    { persistence: "permanent", select: selectListedOrders },
   );
 }
 

@@ -56,14 +56,16 @@ describe("GET /orders", () => {
     expect((await otherUser.callRoute(orderRoutes.list)).items).toEqual([]);
   });
 
-  it("hides pickupToken while pending and omits the order once cancelled", async () => {
+  it("hides pickupToken while pending and once cancelled", async () => {
     const buyer = await server.createUser();
     const checkout = await startOrderCheckout(buyer);
     expect((await buyer.callRoute(orderRoutes.list)).items).toMatchObject([
       { status: "pending", pickupToken: null },
     ]);
     await cancelCheckout(buyer, checkout);
-    expect((await buyer.callRoute(orderRoutes.list)).items).toEqual([]);
+    expect((await buyer.callRoute(orderRoutes.list)).items).toMatchObject([
+      { status: "cancelled", pickupToken: null },
+    ]);
   });
 });
 

@@ -3,7 +3,7 @@ import { hasRole } from "@foyer/contract/core/roles";
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import { isOrderPaid } from "@foyer/contract/orders";
 import type { orderQueueQuerySchema, orderSchema, queuedOrderSchema } from "@foyer/contract/orders";
-import { and, eq, getTableColumns, ne } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
 import { requireRow } from "../../database/errors.ts";
@@ -34,8 +34,7 @@ export async function listOwnOrders(
       database
         .select()
         .from(orders)
-        // Every abandoned or replaced checkout leaves a cancelled order behind.
-        .where(and(eq(orders.userId, user.id), ne(orders.status, "cancelled"), afterCursor))
+        .where(and(eq(orders.userId, user.id), afterCursor))
         .orderBy(...orderBy)
         .limit(limit),
   );
