@@ -15,7 +15,9 @@ export async function recordProblems(
   allowedOrigins: string[],
   problems: string[],
 ) {
-  context.on("weberror", (webError) => problems.push(`Page error: ${webError.error().stack}`));
+  context.on("weberror", (webError) =>
+    problems.push(`Page error: ${webError.error().stack || webError.error().message}`),
+  );
   context.on("console", (message) => {
     const text = message.text();
     const isProblem = ["error", "warning"].includes(message.type());
