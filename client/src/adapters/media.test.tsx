@@ -1,23 +1,29 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
+import { lockAsync, OrientationLock } from "expo-screen-orientation";
 import { createRef } from "react";
 import { nativeMediaAdapters } from "./media";
 
 const mockDisconnectListeners = [];
+const mockNativeModules = {
+  AudioOutput: {
+    addListener: (_eventName, listener) =>
+      mockDisconnectListeners.push(listener) && { remove() {} },
+  },
+  RemoteCommands: { removeTargets: jest.fn() },
+};
 
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
-  requireOptionalNativeModule: (name) =>
-    name === "AudioOutput"
-      ? {
-          addListener: (_eventName, listener) =>
-            mockDisconnectListeners.push(listener) && { remove() {} },
-        }
-      : null,
+  requireOptionalNativeModule: (name) => mockNativeModules?.[name] ?? null,
 }));
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock("expo-constants", () => ({ expoConfig: jest.requireActual("../../app.json").expo }));
+jest.mock("expo-screen-orientation", () => ({
+  ...jest.requireActual("expo-screen-orientation"),
+  lockAsync: jest.fn(),
+}));
 jest.mock("react-native-pdf", () => "Pdf");
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
@@ -65,6 +71,16 @@ test("audio plays in the background and in silent mode, with lock-screen artwork
   );
 });
 
+test("each lock-screen command has one target after several loads", () => {
+  const { player, track } = createTrack();
+  let targetCount = 0;
+  player.setActiveForLockScreen.mockImplementation(() => targetCount++);
+  mockNativeModules.RemoteCommands.removeTargets.mockImplementation(() => (targetCount = 0));
+  track.loadSource("https://foyer.example/first.mp3");
+  track.loadSource("https://foyer.example/second.mp3");
+  expect(targetCount).toBe(1);
+});
+
 test("a headphone disconnection pauses the track", () => {
   const { player } = createTrack();
   mockDisconnectListeners.at(-1)();
@@ -102,10 +118,39 @@ test("PdfViewer verifies certificates and converts between page numbers and inde
   );
   const { props } = screen.UNSAFE_getByType("Pdf");
   expect(props).toMatchObject({ trustAllCerts: false, page: 12 });
-  props.onPageChanged(13, 48);
+  act(() => props.onPageChanged(13, 48));
   expect(onPageChange).toHaveBeenCalledWith(12);
   ref.current.showPage(0);
   expect(setPage).toHaveBeenCalledWith(1);
+});
+
+test("PdfViewer keeps the visible page through a rotation and a zoom", () => {
+  const setPage = jest.fn();
+  const props = { uri: "file:///a.pdf", initialPageIndex: 2, onPageChange() {} };
+  render(<PdfViewer {...props} zoom={1} />, { createNodeMock: () => ({ setPage }) });
+  const pdf = screen.UNSAFE_getByType("Pdf");
+  act(() => pdf.props.onPageChanged(20, 48));
+  expect(pdf.props).toMatchObject({ page: 3, scale: 1 });
+
+  fireEvent(screen.root, "layout");
+  expect(setPage).toHaveBeenCalledWith(20);
+  screen.rerender(<PdfViewer {...props} zoom={1.5} />);
+  expect(pdf.props).toMatchObject({ page: 20, scale: 1.5 });
+});
+
+test("clearPdfCache deletes only the viewer's files", () => {
+  const files = ["magazine-a.pdf", "photo.jpg"].map((name) => new File(Paths.cache, name));
+  for (const file of files) file.write("content");
+  nativeMediaAdapters.clearPdfCache();
+  expect(files.map((file) => file.exists)).toEqual([false, true]);
+});
+
+test.each([
+  [true, OrientationLock.DEFAULT],
+  [false, OrientationLock.PORTRAIT_UP],
+])("setRotationEnabled(%s) sets the orientation lock %i", async (isEnabled, expectedLock) => {
+  await nativeMediaAdapters.setRotationEnabled(isEnabled);
+  expect(lockAsync).toHaveBeenLastCalledWith(expectedLock);
 });
 
 test("VideoEmbed loads local HTML that names only YouTube, and reports play and refusal", () => {

@@ -41,26 +41,35 @@ export function NativePdfViewer({
   onError,
 }: PdfViewerProps): ReactElement {
   const pdfRef = useRef<PdfRef>(null);
-  // Android reloads the document whenever `page` changes.
-  const [initialPageNumber] = useState(initialPageIndex + 1);
+  const [pageNumber, setPageNumber] = useState(initialPageIndex + 1);
+  // Any changed native prop reloads the document, on iOS at `page`. So `page` changes with `scale` only.
+  const [nativeProps, setNativeProps] = useState({ page: pageNumber, scale: zoom });
+  if (nativeProps.scale !== zoom) setNativeProps({ page: pageNumber, scale: zoom });
   useImperativeHandle(ref, () => ({
     showPage: (pageIndex) => pdfRef.current?.setPage(pageIndex + 1),
   }));
 
   return (
-    <View aria-label={label} style={{ flex: 1 }}>
+    <View
+      aria-label={label}
+      style={{ flex: 1 }}
+      // After a rotation, iOS returns to the page last set from JavaScript, not the one scrolled to.
+      onLayout={() => pdfRef.current?.setPage(pageNumber)}
+    >
       <Pdf
         ref={pdfRef}
         source={{ uri, cache: true, cacheFileName: `${CACHE_FILE_PREFIX}${cacheKey}.pdf` }}
         trustAllCerts={false}
-        page={initialPageNumber}
-        scale={zoom}
+        {...nativeProps}
         fitPolicy={0}
         style={{ flex: 1, backgroundColor: "transparent" }}
         renderActivityIndicator={() => <View />}
         onLoadProgress={onProgress}
         onLoadComplete={(pageCount) => onLoad(pageCount)}
-        onPageChanged={(pageNumber) => onPageChange(pageNumber - 1)}
+        onPageChanged={(visiblePageNumber) => {
+          setPageNumber(visiblePageNumber);
+          onPageChange(visiblePageNumber - 1);
+        }}
         onPressLink={onLinkPress}
         onError={() => onError()}
       />

@@ -28,6 +28,11 @@ interface AudioOutputModule {
   addListener(eventName: "onDisconnect", listener: () => void): { remove(): void };
 }
 
+/** modules/remote-commands, which exists on iOS only. */
+interface RemoteCommandsModule {
+  removeTargets(): void;
+}
+
 export const expoAudioEngine: AudioEngine = {
   // `doNotMix` takes the audio focus, which lock-screen controls and pausing for a call both need.
   enableBackgroundPlayback: () =>
@@ -64,6 +69,7 @@ export const expoAudioEngine: AudioEngine = {
       loadSource(uri) {
         player.pause();
         player.replace({ uri });
+        requireOptionalNativeModule<RemoteCommandsModule>("RemoteCommands")?.removeTargets();
         player.setActiveForLockScreen(true, metadata, {
           showSeekBackward: true,
           showSeekForward: true,
