@@ -48,7 +48,8 @@ export function useImageUpload(
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
       orderedSelection: true,
-      // Otherwise iOS returns HEIC, which the server cannot decode.
+      // The server cannot decode HEIC. Android converts it at a quality under 1, iOS in this mode.
+      quality: 0.9,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     if (!assets) return;
