@@ -29,7 +29,7 @@ export function QuantityStepper({
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="label" aria-live="polite" className="min-w-5 text-center">
+      <Text variant="label" accessibilityLiveRegion="polite" className="min-w-5 text-center">
         {value}
       </Text>
       <IconButton

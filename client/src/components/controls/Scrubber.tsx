@@ -25,7 +25,9 @@ export function Scrubber({
   return (
     <Slider
       tapToSeek
-      aria-label={label}
+      accessibilityLabel={label}
+      // The native slider reads `accessibilityValue`, and a browser the `aria-value*` props.
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}

@@ -18,7 +18,8 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
   return (
     <View className="min-h-11 justify-center px-1.5">
       <NativeSwitch
-        aria-label={label}
+        // On a phone, Switch, ActivityIndicator and Slider ignore `aria-*` props.
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         hitSlop={12}

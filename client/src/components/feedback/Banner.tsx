@@ -41,7 +41,7 @@ export function Banner({
         <Text
           variant="label"
           tone={style.tone}
-          aria-live={tone === "danger" ? "polite" : undefined}
+          accessibilityLiveRegion={tone === "danger" ? "polite" : undefined}
         >
           {title}
         </Text>

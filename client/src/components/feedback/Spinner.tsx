@@ -12,6 +12,10 @@ interface SpinnerProps {
 export function Spinner({ tone = "accent", size = "small" }: SpinnerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator aria-label={t("common.loading")} size={size} color={useToneColor(tone)} />
+    <ActivityIndicator
+      accessibilityLabel={t("common.loading")}
+      size={size}
+      color={useToneColor(tone)}
+    />
   );
 }
