@@ -16,23 +16,25 @@ interface QrCodeProps {
 /** Black on white in both themes, as wide as its parent up to `maxSize`. */
 export function QrCode({ value, label, maxSize = 320 }: QrCodeProps): ReactElement {
   const [size, setSize] = useState(maxSize);
+  // Yoga applies an aspect ratio before `maxWidth`, so the limit is on a view of its own.
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      testID="qr-code"
-      accessibilityIgnoresInvertColors
-      className="aspect-square w-full items-center justify-center self-center overflow-hidden rounded-card bg-white"
-      style={{ maxWidth: maxSize }}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width || maxSize)}
-    >
-      <View className="absolute">
-        <QrCodeSvg
-          value={value}
-          size={size}
-          quietZone={(size * QUIET_ZONE_MODULE_COUNT) / MIN_MODULE_COUNT}
-        />
+    <View className="w-full self-center" style={{ maxWidth: maxSize }}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        testID="qr-code"
+        accessibilityIgnoresInvertColors
+        className="aspect-square w-full items-center justify-center overflow-hidden rounded-card bg-white"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width || maxSize)}
+      >
+        <View className="absolute">
+          <QrCodeSvg
+            value={value}
+            size={size}
+            quietZone={(size * QUIET_ZONE_MODULE_COUNT) / MIN_MODULE_COUNT}
+          />
+        </View>
       </View>
     </View>
   );

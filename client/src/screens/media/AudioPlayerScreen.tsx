@@ -36,10 +36,9 @@ function EpisodePlayer({ episode }: { episode: MediaItemSummary }): ReactElement
 
   return (
     <View className="gap-4 px-2">
-      <ItemCover
-        item={episode}
-        className="aspect-square w-full max-w-[340px] self-center rounded-card"
-      />
+      <View className="w-full max-w-[340px] self-center">
+        <ItemCover item={episode} className="aspect-square w-full rounded-card" />
+      </View>
       <View className="gap-0.5">
         <Text role="heading" variant="headline">
           {episode.title}
