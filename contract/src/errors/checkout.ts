@@ -15,7 +15,7 @@ export const checkoutErrors = {
   capacity_below_committed: {
     status: 409,
     en: "Enter {minimum} or more: that many places are sold or being paid for",
-    fr: "Saisissez {minimum} ou plus : autant de places sont vendues ou en cours de paiement",
+    fr: "Saisissez {minimum} ou plus\u00a0: autant de places sont vendues ou en cours de paiement",
   },
   sales_not_open: {
     status: 409,
@@ -42,7 +42,7 @@ export const checkoutErrors = {
   ticket_not_refundable: {
     status: 409,
     en: "This ticket is unpaid or void, so it cannot be refunded",
-    fr: "Ce billet est impayé ou annulé : il ne peut pas être remboursé",
+    fr: "Ce billet est impayé ou annulé\u00a0: il ne peut pas être remboursé",
   },
   insufficient_stock: {
     status: 409,

@@ -4,7 +4,7 @@ export const eventsErrors = {
   event_has_tickets: {
     status: 409,
     en: "Students have already booked this event, so it can only be cancelled",
-    fr: "Des étudiants ont déjà réservé : cet événement peut seulement être annulé",
+    fr: "Des étudiants ont déjà réservé\u00a0: cet événement peut seulement être annulé",
   },
   event_not_draft: {
     status: 409,

@@ -23,7 +23,7 @@ export const account = {
     topics: {
       announcements: { title: "Announcements", description: "News from the board" },
       events: { title: "Events", description: "New events, changes and cancellations" },
-      orders: { title: "Orders", description: "When an order is ready to collect" },
+      orders: { title: "Orders", description: "When an order is ready for pickup" },
       media: { title: "Media", description: "New articles, podcasts, issues and videos" },
       carpooling: { title: "Carpooling", description: "Changes to your rides" },
       support: { title: "Support", description: "When the board answers you" },

@@ -3,7 +3,7 @@ export const scanner = {
   chooseEvent: "Choose the event",
   noEvent: "Orders and cards",
   noEventHint: "Shop pickups and membership cards, without tickets",
-  noEvents: "No upcoming event",
+  noEvents: "No upcoming events",
   noEventsHint: "Publish one in the Console to scan its tickets.",
   selectThisEvent: "Scan for this event",
   turnTorchOn: "Turn the torch on",

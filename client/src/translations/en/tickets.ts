@@ -2,7 +2,7 @@ export const tickets = {
   events: {
     title: "Events",
     empty: "No events planned yet",
-    emptyHint: "Parties and outings show up here as soon as the board announces them.",
+    emptyHint: "Parties and outings appear here as soon as the board announces them.",
     remaining_one: "{{count}} place left",
     remaining_other: "{{count}} places left",
     soldShare: "Places sold",

@@ -30,7 +30,7 @@ export const calendar: Translation<typeof english> = {
     repeatUntil: "Répéter jusqu'au",
     repeatHint: "Le cours se répète chaque semaine, jusqu'à cette date incluse.",
     delete: "Supprimer le cours",
-    deleteTitle: "Supprimer ce cours ?",
+    deleteTitle: "Supprimer ce cours\u00a0?",
     deleteMessage: "Il sera retiré de toutes les semaines de votre agenda.",
   },
   imports: {
@@ -43,7 +43,7 @@ export const calendar: Translation<typeof english> = {
     emptyHint:
       "Exportez votre emploi du temps au format .ics depuis le site de l'école ou votre application d'agenda, puis choisissez-le ici.",
     updateHint:
-      "Quand un emploi du temps change, importez le nouveau fichier : ses cours sont mis à jour, sans doublon.",
+      "Quand un emploi du temps change, importez le nouveau fichier\u00a0: ses cours sont mis à jour, sans doublon.",
     chooseFile: "Choisir un fichier .ics",
     classCount_one: "{{total}} cours",
     classCount_other: "{{total}} cours",
@@ -51,7 +51,7 @@ export const calendar: Translation<typeof english> = {
     imported: "Emploi du temps importé",
     updated: "Emploi du temps mis à jour",
     remove: "Retirer {{name}}",
-    removeTitle: "Retirer cet emploi du temps ?",
+    removeTitle: "Retirer cet emploi du temps\u00a0?",
     removeMessage_one: "Son cours sera retiré de votre agenda.",
     removeMessage_other: "Ses {{total}} cours seront retirés de votre agenda.",
     removed: "Emploi du temps retiré",
@@ -63,7 +63,7 @@ export const calendar: Translation<typeof english> = {
       too_many_sessions:
         "Ce fichier contient plus de {{maxSessions}} cours. Exportez une période plus courte.",
       unsupported_rule:
-        "La répétition de « {{title}} » ne peut pas être importée. Modifiez-la ou supprimez-la dans votre application d'agenda, puis exportez à nouveau.",
+        "La répétition de «\u00a0{{title}}\u00a0» ne peut pas être importée. Modifiez-la ou supprimez-la dans votre application d'agenda, puis exportez à nouveau.",
     },
   },
   preview: {
@@ -85,10 +85,10 @@ export const calendar: Translation<typeof english> = {
     openEnded: "Certains cours se répètent sans fin",
     openEndedHint:
       "Chacun est ajouté pour un an à partir de sa première date, jusqu'au {{date}} au plus tard.",
-    replaces: "Met à jour « {{name}} »",
+    replaces: "Met à jour «\u00a0{{name}}\u00a0»",
     replacesHint_one: "Le cours déjà importé sera remplacé par ce fichier.",
     replacesHint_other: "Les {{total}} cours déjà importés seront remplacés par ce fichier.",
-    unknownZone: "Fuseau horaire inconnu : {{zones}}",
+    unknownZone: "Fuseau horaire inconnu\u00a0: {{zones}}",
     unknownZoneHint: "Ses horaires sont lus à l'heure de l'école. Vérifiez-les après l'import.",
     undecodedText: "Certains caractères sont illisibles",
     undecodedTextHint:
@@ -99,8 +99,8 @@ export const calendar: Translation<typeof english> = {
   },
   menus: {
     title: "Menus de la cafétéria",
-    summary_one: "Menu : {{venues}}",
-    summary_other: "Menus : {{venues}}",
+    summary_one: "Menu\u00a0: {{venues}}",
+    summary_other: "Menus\u00a0: {{venues}}",
     periods: { upcoming: "À venir", past: "Passés" },
     empty: { upcoming: "Aucun menu à venir", past: "Aucun menu passé" },
     emptyHint: "Touchez + pour saisir le menu d'un jour. Les étudiants le voient dans leur agenda.",
@@ -112,7 +112,7 @@ export const calendar: Translation<typeof english> = {
     dinner: "Soir",
     dishesHint: "Un plat par ligne. Laissez vide si ce repas n'est pas servi.",
     delete: "Supprimer le menu",
-    deleteTitle: "Supprimer ce menu ?",
+    deleteTitle: "Supprimer ce menu\u00a0?",
     deleteMessage: "Il sera retiré de l'agenda de tout le monde.",
   },
 };

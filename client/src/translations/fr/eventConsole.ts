@@ -7,11 +7,11 @@ export const eventConsole: Translation<typeof english> = {
   periods: { upcoming: "À venir", past: "Passés" },
   empty: { upcoming: "Aucun événement à venir", past: "Aucun événement passé" },
   emptyHint: {
-    upcoming: "Créez-en un avec le bouton +.",
+    upcoming: "Touchez + pour en créer un.",
     past: "Les événements terminés s'affichent ici.",
   },
   status: { draft: "Brouillon", published: "Publié", cancelled: "Annulé" },
-  soldOfCapacity: "Ventes : {{sold}} sur {{capacity}}",
+  soldOfCapacity: "Ventes\u00a0: {{sold}} sur {{capacity}}",
   counts: {
     soldCount: "Vendus",
     reservedCount: "Réservés",
@@ -22,7 +22,7 @@ export const eventConsole: Translation<typeof english> = {
   cashRevenue: "Dont espèces",
   scanTickets: "Scanner les billets",
   preview: "Voir l'événement",
-  searchByName: "Nom ou e-mail",
+  searchByName: "Nom ou adresse e-mail",
   paymentMethods: { cash: "espèces", guest: "invitation" },
   charts: {
     sales: { title: "Ventes", empty: "Le graphique s'affiche dès la première vente." },
@@ -55,14 +55,14 @@ export const eventConsole: Translation<typeof english> = {
   },
   publish: {
     action: "Publier",
-    title: "Publier cet événement ?",
+    title: "Publier cet événement\u00a0?",
     message: "Tous les étudiants le verront et seront prévenus.",
     dismiss: "Pas encore",
     done: "Événement publié",
   },
   cancel: {
     action: "Annuler l'événement",
-    title: "Annuler cet événement ?",
+    title: "Annuler cet événement\u00a0?",
     message:
       "Chaque billet est remboursé et son titulaire reçoit un e-mail. Vous rendez vous-même les espèces. Cette action est définitive.",
     dismiss: "Garder l'événement",
@@ -70,7 +70,7 @@ export const eventConsole: Translation<typeof english> = {
   },
   delete: {
     action: "Supprimer le brouillon",
-    title: "Supprimer ce brouillon ?",
+    title: "Supprimer ce brouillon\u00a0?",
     message: "Cette action est définitive.",
     dismiss: "Garder le brouillon",
     done: "Brouillon supprimé",
@@ -91,12 +91,13 @@ export const eventConsole: Translation<typeof english> = {
   },
   refund: {
     action: "Rembourser",
-    title: "Rembourser le billet de {{name}} ?",
+    title: "Rembourser le billet de {{name}}\u00a0?",
     messages: {
       card: "Le billet ne sera plus valable et l'argent sera reversé sur sa carte.",
-      cash: "Le billet ne sera plus valable. Il a été payé en espèces : vous rendez l'argent vous-même.",
-      free: "Le billet ne sera plus valable. Il était gratuit : il n'y a rien à rendre.",
-      guest: "Le billet ne sera plus valable. C'était une invitation : il n'y a rien à rendre.",
+      cash: "Le billet ne sera plus valable. Il a été payé en espèces\u00a0: vous rendez l'argent vous-même.",
+      free: "Le billet ne sera plus valable. Il était gratuit\u00a0: il n'y a rien à rendre.",
+      guest:
+        "Le billet ne sera plus valable. C'était une invitation\u00a0: il n'y a rien à rendre.",
     },
     done: "Billet remboursé",
     cashDue: "Billet remboursé. Rendez {{amount}} en espèces.",
@@ -130,7 +131,7 @@ export const eventConsole: Translation<typeof english> = {
       "Un remboursement s'affiche ici si le prestataire de paiement le refuse plusieurs fois.",
     attempts_one: "{{count}} échec depuis {{time}}",
     attempts_other: "{{count}} échecs depuis {{time}}",
-    reference: "Référence pour le prestataire de paiement : {{reference}}",
+    reference: "Référence pour le prestataire de paiement\u00a0: {{reference}}",
     retry: "Réessayer maintenant",
     sent: "Remboursement envoyé",
     failedAgain: "Le remboursement a encore échoué. Foyer continuera d'essayer.",

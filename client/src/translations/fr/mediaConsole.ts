@@ -4,18 +4,18 @@ import type { Translation } from "../translation";
 export const mediaConsole: Translation<typeof english> = {
   title: "Médias",
   search: "Rechercher un média",
-  empty: "Aucune publication",
+  empty: "Aucun média",
   emptyHint: "Publiez un article, un épisode, un magazine ou une vidéo.",
-  create: "Nouvelle publication",
-  edit: "Modifier la publication",
+  create: "Nouveau média",
+  edit: "Modifier le média",
   scheduled: "Programmé",
   published: "Publié",
   publish: "Publier",
   schedule: "Programmer",
-  deleteTitle: "Supprimer « {{title}} » ?",
-  deleteMessage: "Les étudiants ne trouveront plus cette publication. Cette action est définitive.",
+  deleteTitle: "Supprimer «\u00a0{{title}}\u00a0»\u00a0?",
+  deleteMessage: "Les étudiants ne trouveront plus ce média. Cette action est définitive.",
   changeType: {
-    title: "Changer de type ?",
+    title: "Changer de type\u00a0?",
     message:
       "Le fichier ou le lien sera retiré. Le titre, le texte et la couverture sont conservés.",
     confirm: "Changer",
@@ -29,7 +29,7 @@ export const mediaConsole: Translation<typeof english> = {
     durationError: "Saisissez un nombre entier de 1 à {{maximum}}",
     cover: "Couverture",
     featured: "À la une",
-    featuredHint: "La dernière publication à la une ouvre sa rubrique.",
+    featuredHint: "Le dernier média à la une ouvre sa rubrique.",
     publishedAt: "Publication",
     publishedAtHint:
       "Laissez vide pour publier maintenant. Les étudiants sont prévenus à la mise en ligne.",
@@ -37,7 +37,7 @@ export const mediaConsole: Translation<typeof english> = {
   bodyLabels: { article: "Texte", podcast: "Notes de l'épisode", video: "Description" },
   bodyHints: {
     article: "Markdown, avec liens et tableaux. La légende d'une image s'écrit entre ses crochets.",
-    podcast: "Facultatif. Les lignes comme « 12:30 Se loger » deviennent des chapitres.",
+    podcast: "Facultatif. Les lignes comme «\u00a012:30 Se loger\u00a0» deviennent des chapitres.",
     video: "Facultatif",
   },
   coverHints: {
@@ -53,7 +53,7 @@ export const mediaConsole: Translation<typeof english> = {
     replace: "Remplacer le fichier",
     current: "Fichier actuel",
     cancel: "Annuler l'envoi",
-    progress: "Envoi… {{percent}} %",
+    progress: "Envoi… {{percent}}\u00a0%",
     processing: "Vérification du fichier…",
   },
   editor: {

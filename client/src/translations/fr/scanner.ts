@@ -12,7 +12,7 @@ export const scanner: Translation<typeof english> = {
   turnTorchOn: "Allumer la lampe",
   turnTorchOff: "Éteindre la lampe",
   counting: "Comptage des entrées…",
-  checkedInCount: "Entrées : {{checkedIn}} sur {{sold}}",
+  checkedInCount: "Entrées\u00a0: {{checkedIn}} sur {{sold}}",
   remainingCount: "{{remaining}} à venir",
   needsConnection: "Le scanner a besoin d'une connexion pour vérifier les codes.",
   camera: {
@@ -34,7 +34,7 @@ export const scanner: Translation<typeof english> = {
   pending: "Vérification…",
   retrying: "La connexion est lente. Nouvel essai.",
   failed: "Pas de réponse",
-  failedHint: "Ce code n'a pas pu être vérifié. Réessayez : il ne comptera pas deux fois.",
+  failedHint: "Ce code n'a pas pu être vérifié. Réessayez\u00a0: il ne comptera pas deux fois.",
   results: {
     valid: "Valide",
     already_used: "Déjà utilisé",

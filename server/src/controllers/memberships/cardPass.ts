@@ -25,7 +25,7 @@ export async function getCardPassContent(
     style: "generic",
     // The pass of a renewed membership then replaces the old one in the phone's wallet.
     serialNumber: userId,
-    description: { en: "Membership card", fr: "Carte de membre" },
+    description: { en: "Membership card", fr: "Carte d'adhérent" },
     barcodeMessage: membership.cardToken,
     expiresAt: toInstant(
       addDaysToDate(membership.validTo, 1),
@@ -33,12 +33,12 @@ export async function getCardPassContent(
       context.config.SCHOOL_TIME_ZONE,
     ),
     primaryFields: [
-      { key: "name", label: { en: "Member", fr: "Membre" }, value: user.displayName },
+      { key: "name", label: { en: "Member", fr: "Adhérent" }, value: user.displayName },
     ],
     secondaryFields: [
       {
         key: "number",
-        label: { en: "Membership number", fr: "Numéro de membre" },
+        label: { en: "Membership number", fr: "Numéro d'adhérent" },
         value: membership.number,
       },
     ],
