@@ -1,16 +1,8 @@
 import type { Page } from "@playwright/test";
 import { createHubEntry } from "../support/hubFixtures.ts";
 import { expectAccessible } from "./support/accessibility.ts";
+import { mockTiles, TILE_URL_PATTERN } from "./support/embeddedServices.ts";
 import { expect, test } from "./support/fixtures.ts";
-
-const TILE_URL_PATTERN = "https://api.mapbox.com/**";
-const BLANK_TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>`;
-
-function mockTiles(page: Page) {
-  return page.route(TILE_URL_PATTERN, (route) =>
-    route.fulfill({ contentType: "image/svg+xml", body: BLANK_TILE }),
-  );
-}
 
 async function expectLibrarySheet(page: Page, buttonName: RegExp) {
   await page.getByRole("button", { name: buttonName }).click();

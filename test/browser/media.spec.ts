@@ -9,11 +9,8 @@ import {
 } from "../support/mediaFixtures.ts";
 import { expectAccessible } from "./support/accessibility.ts";
 import { getAudioState, recordAudioElements } from "./support/audio.ts";
+import { mockYouTube } from "./support/embeddedServices.ts";
 import { expect, test } from "./support/fixtures.ts";
-
-const IFRAME_API_SCRIPT = `
-  window.YT = { Player: class { constructor(iframe, { events }) { window.playerEvents = events; events.onReady({}); } } };
-  onYouTubeIframeAPIReady();`;
 
 async function expectDrawnPage(page, pageNumber) {
   const canvas = page.locator(`canvas[data-page-number="${pageNumber}"]`);
@@ -105,12 +102,7 @@ test("a video embeds its id, pauses the podcast, and offers the browser when it 
     path: "/media?type=podcast",
     prepare: recordAudioElements,
   });
-  await page.route("https://www.youtube.com/embed/*", (route) =>
-    route.fulfill({ contentType: "text/html", body: "Player" }),
-  );
-  await page.route("https://www.youtube.com/iframe_api", (route) =>
-    route.fulfill({ contentType: "text/javascript", body: IFRAME_API_SCRIPT }),
-  );
+  await mockYouTube(page);
 
   await page.getByRole("button", { name: "Play", exact: true }).click();
   await expect.poll(async () => (await getAudioState(page)).currentTime).toBeGreaterThan(0);
