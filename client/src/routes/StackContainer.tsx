@@ -8,7 +8,10 @@ import type { AppLinking } from "./linking";
 
 export const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+export const STACK_SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+};
 
 interface StackContainerProps {
   linking: AppLinking;
@@ -24,7 +27,7 @@ export function StackContainer({ linking, children }: StackContainerProps): Reac
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={STACK_SCREEN_OPTIONS}
         screenLayout={({ children: screen }) => <ErrorBoundary>{screen}</ErrorBoundary>}
       >
         {children}

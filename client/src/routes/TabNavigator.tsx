@@ -10,8 +10,8 @@ import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { EventsScreen } from "../screens/events/EventsScreen";
 import { FeedScreen } from "../screens/feed/FeedScreen";
 import { MiniPlayer } from "../screens/media/MiniPlayer";
-import { MoreScreen } from "../screens/more/MoreScreen";
 import { ShopScreen } from "../screens/shop/ShopScreen";
+import { MORE_PATHS, MoreNavigator } from "./MoreNavigator";
 import type { TabParams } from "./navigation";
 import { useNotificationTaps } from "./useNotificationTaps";
 
@@ -22,10 +22,16 @@ const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[
   { name: "Events", icon: "confirmation-number", component: EventsScreen },
   { name: "Shop", icon: "storefront", component: ShopScreen },
   { name: "Calendar", icon: "calendar-month", component: CalendarScreen },
-  { name: "More", icon: "menu", component: MoreScreen },
+  { name: "More", icon: "menu", component: MoreNavigator },
 ];
 
-export const TAB_PATHS = Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()]));
+export const TAB_PATHS = {
+  Feed: "feed",
+  Events: "events",
+  Shop: "shop",
+  Calendar: "calendar",
+  More: MORE_PATHS,
+};
 
 /** A browser keeps unselected tabs in the page, where the keyboard would reach their controls. */
 function TabScene({ children }: PropsWithChildren): ReactElement {

@@ -1,15 +1,12 @@
-import type { MediaType } from "@foyer/contract/mediaItems";
 import { ArticleScreen } from "../screens/media/ArticleScreen";
 import { AudioPlayerScreen } from "../screens/media/AudioPlayerScreen";
 import { DownloadsScreen } from "../screens/media/DownloadsScreen";
 import { MagazineScreen } from "../screens/media/MagazineScreen";
-import { MediaScreen } from "../screens/media/MediaScreen";
 import { MediaSearchScreen } from "../screens/media/MediaSearchScreen";
 import { VideoScreen } from "../screens/media/VideoScreen";
 import type { ScreenDefinitions } from "./definition";
 
 export type MediaParams = {
-  Media: { type?: MediaType } | undefined;
   MediaSearch: undefined;
   Downloads: undefined;
   Article: { itemId: string };
@@ -19,7 +16,6 @@ export type MediaParams = {
 };
 
 export const mediaScreens: ScreenDefinitions<MediaParams> = {
-  Media: { component: MediaScreen, path: "media", role: "student" },
   MediaSearch: { component: MediaSearchScreen, path: "media/search", role: "student" },
   Downloads: { component: DownloadsScreen, path: "media/downloads", role: "student" },
   Article: { component: ArticleScreen, path: "media/articles/:itemId", role: "student" },

@@ -1,5 +1,6 @@
+import type { MediaType } from "@foyer/contract/mediaItems";
 import { useNavigation } from "@react-navigation/native";
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackNavigationProp, StackScreenProps } from "@react-navigation/stack";
 import type { AccountParams } from "./account";
 import type { AdminParams } from "./admin";
@@ -13,7 +14,14 @@ import type { ScannerParams } from "./scanner";
 import type { ShopParams } from "./shop";
 import type { TicketsParams } from "./tickets";
 
-export type TabParams = Record<"Feed" | "Events" | "Shop" | "Calendar" | "More", undefined>;
+export type MoreParams = {
+  MoreMenu: undefined;
+  Media: { type?: MediaType } | undefined;
+};
+
+export type TabParams = Record<"Feed" | "Events" | "Shop" | "Calendar", undefined> & {
+  More: NavigatorScreenParams<MoreParams> | undefined;
+};
 
 export type SignInParams = {
   SignIn: undefined;
@@ -39,8 +47,18 @@ export type ScreenName = keyof StackParams;
 
 export type ScreenProps<Name extends ScreenName> = StackScreenProps<StackParams, Name>;
 
+export type MoreScreenProps<Name extends keyof MoreParams> = CompositeScreenProps<
+  StackScreenProps<MoreParams, Name>,
+  ScreenProps<"Tabs">
+>;
+
 export type AppNavigation = StackNavigationProp<StackParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** `initial: false` puts the More menu under the Media screen. */
+export function openMedia(navigation: AppNavigation, params?: MoreParams["Media"]): void {
+  navigation.popTo("Tabs", { screen: "More", params: { screen: "Media", initial: false, params } });
 }

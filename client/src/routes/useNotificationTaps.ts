@@ -2,14 +2,14 @@ import { notificationTopicSchema } from "@foyer/contract/notifications";
 import type { NotificationTopic } from "@foyer/contract/notifications";
 import { useEffect } from "react";
 import { useAdapters } from "../adapters/useAdapters";
-import { useAppNavigation } from "./navigation";
+import { openMedia, useAppNavigation } from "./navigation";
 import type { AppNavigation } from "./navigation";
 
 const TOPIC_DESTINATIONS: Record<NotificationTopic, (navigation: AppNavigation) => void> = {
   announcements: (navigation) => navigation.popTo("Tabs", { screen: "Feed" }),
   events: (navigation) => navigation.popTo("Tabs", { screen: "Events" }),
   orders: (navigation) => navigation.navigate("Wallet"),
-  media: (navigation) => navigation.navigate("Media"),
+  media: openMedia,
   carpooling: (navigation) => navigation.navigate("Carpools"),
   support: (navigation) => navigation.navigate("Support"),
 };

@@ -10,7 +10,7 @@ import { Screen } from "../../components/layout/Screen";
 import { MarkdownView } from "../../components/markdown/MarkdownView";
 import { Text } from "../../components/text/Text";
 import { useMediaControls } from "../../providers/mediaContext";
-import type { ScreenProps } from "../../routes/navigation";
+import { openMedia, useAppNavigation } from "../../routes/navigation";
 import { parseChapters } from "../../services/media/chapters";
 import { useMediaItem } from "../../services/media/items";
 import { usePlayerSelection } from "../../services/media/playerState";
@@ -76,12 +76,13 @@ function EpisodePlayer({ episode }: { episode: MediaItemSummary }): ReactElement
   );
 }
 
-export function AudioPlayerScreen({ navigation }: ScreenProps<"AudioPlayer">): ReactElement {
+export function AudioPlayerScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const episode = usePlayerSelection((selection) => selection.episode);
   const browseAction = {
     label: t("media.player.browse"),
-    onPress: () => navigation.popTo("Media", { type: "podcast" }),
+    onPress: () => openMedia(navigation, { type: "podcast" }),
   };
   return (
     <Screen header="collapse">

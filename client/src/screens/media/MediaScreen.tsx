@@ -6,14 +6,13 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { Screen } from "../../components/layout/Screen";
 import { PagedList } from "../../components/lists/PagedList";
-import type { ScreenProps } from "../../routes/navigation";
+import type { MoreScreenProps } from "../../routes/navigation";
 import { useFeaturedItem, useMediaItems } from "../../services/media/items";
 import { MEDIA_TYPE_ICONS } from "./ItemCover";
 import { MediaCard } from "./MediaCard";
 import { MediaRow } from "./MediaRow";
-import { MiniPlayer } from "./MiniPlayer";
 
-export function MediaScreen({ route, navigation }: ScreenProps<"Media">): ReactElement {
+export function MediaScreen({ route, navigation }: MoreScreenProps<"Media">): ReactElement {
   const { t } = useTranslation();
   const type = mediaTypeSchema.safeParse(route.params?.type).data ?? "article";
   const featuredItem = useFeaturedItem(type);
@@ -63,7 +62,6 @@ export function MediaScreen({ route, navigation }: ScreenProps<"Media">): ReactE
         }}
         renderItem={(item) => (isGrouped ? <MediaRow item={item} /> : <MediaCard item={item} />)}
       />
-      <MiniPlayer hasBottomInset />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { ListGroup } from "../../components/lists/ListGroup";
 import { ListRow } from "../../components/lists/ListRow";
 import { useHasRole } from "../../providers/session";
 import { useAppNavigation } from "../../routes/navigation";
+import type { MoreScreenProps } from "../../routes/navigation";
 import { useProfileQuery } from "../../services/profile";
 import { useOpenReportCount } from "../../services/reports";
 import { useUsableTicketCount } from "../../services/usableTicketCount";
@@ -32,9 +33,9 @@ function BoardGroup(): ReactElement {
   );
 }
 
-export function MoreScreen(): ReactElement {
+export function MoreScreen({ navigation }: MoreScreenProps<"MoreMenu">): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const { navigate } = navigation;
   const isStaff = useHasRole("staff");
   const { refetch } = useProfileQuery();
   const cardSummary = useCardSummary();
