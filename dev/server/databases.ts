@@ -7,11 +7,11 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-function quoteDatabaseName(databaseUrl: string): string {
+export function quoteDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(new pg.Client(databaseUrl).database ?? "");
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(databaseUrl);
   try {
     await client.connect();

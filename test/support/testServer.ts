@@ -5,6 +5,7 @@ import path from "node:path";
 import type { Role } from "@foyer/contract/core/roles";
 import type { Dependencies } from "@foyer/server/context";
 import { startListening } from "@foyer/server/lifecycle";
+import type { FastifyInstance } from "fastify";
 import { DEV_EMAIL_DOMAIN, getTestLoginEmail } from "../../dev/contract.ts";
 import { ApiClient, createUserClient } from "../../dev/server/apiClient.ts";
 import { DEV_DATABASE_URL } from "../../dev/server/config.ts";
@@ -24,6 +25,17 @@ export interface TestServerOptions {
 /** Returns the address of a database that does not exist yet, on the development server. */
 export function createTestDatabaseUrl() {
   return replaceDatabaseName(DEV_DATABASE_URL, `foyer_test_${randomUUID().replaceAll("-", "")}`);
+}
+
+/** Creates a user with a complete profile and returns a client for it. */
+export async function createTestUser(
+  app: FastifyInstance,
+  role: Role = "student",
+  values: UserValues = {},
+) {
+  const email = values.email ?? `${role}.${randomUUID()}@${DEV_EMAIL_DOMAIN}`;
+  await insertUser(app.context, role, { ...values, email });
+  return createUserClient(app, email);
 }
 
 /** Starts the dev app on a loopback port, with a database and a media directory of its own. */
@@ -54,12 +66,7 @@ export async function startTestServer({ environment, overrides }: TestServerOpti
     /** Returns a client for the test login of `role`. */
     signInAs: (role: Role) => createUserClient(app, getTestLoginEmail(role)),
 
-    /** Creates a user with a complete profile and returns a client for it. */
-    async createUser(role: Role = "student", values: UserValues = {}) {
-      const email = values.email ?? `${role}.${randomUUID()}@${DEV_EMAIL_DOMAIN}`;
-      await insertUser(context, role, { ...values, email });
-      return createUserClient(app, email);
-    },
+    createUser: (role?: Role, values?: UserValues) => createTestUser(app, role, values),
 
     waitForQueuedJobs: () => waitForQueuedJobs(context),
 
