@@ -32,7 +32,7 @@ export const associationRoutes = {
     summary: "Rename an association",
     role: "admin",
     params: idParamsSchema,
-    body: associationInputSchema,
+    body: associationInputSchema.partial(),
     response: associationSchema,
   }),
   delete: defineRoute({

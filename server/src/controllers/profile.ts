@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, isNull } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../context.ts";
 import { requireRow } from "../database/errors.ts";
+import { updateRow } from "../database/updateRow.ts";
 import { hasActiveMembership } from "../models/memberships.ts";
 import { users } from "../models/users.ts";
 import type { UserRow } from "../models/users.ts";
@@ -39,11 +40,7 @@ export async function updateProfile(
   changes: z.output<typeof updateProfileSchema>,
 ): Promise<UserResponse> {
   await assertFileKind(context.database, "image", "photoFileId", [changes.photoFileId]);
-  if (Object.keys(changes).length > 0) {
-    await context.database
-      .update(users)
-      .set(changes)
-      .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-  }
+  const isTarget = and(eq(users.id, userId), isNull(users.deletedAt));
+  await updateRow(context.database, users, isTarget, changes);
   return getUser(context, userId);
 }

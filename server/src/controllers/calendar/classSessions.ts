@@ -12,6 +12,7 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import { requireRow } from "../../database/errors.ts";
 import { fetchPage } from "../../database/pagination.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { classSessions } from "../../models/classSessions.ts";
 import type { ClassSessionRow } from "../../models/classSessions.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
@@ -76,12 +77,11 @@ export function updateClassSession(
   changes: Partial<ClassSessionInput>,
 ): Promise<ClassSessionRow> {
   return runTransaction(database, async (transaction) => {
-    const classSession = requireRow(
-      await transaction
-        .update(classSessions)
-        .set({ ...changes, id })
-        .where(matchOwnClass(user, id))
-        .returning(),
+    const classSession = await updateRow(
+      transaction,
+      classSessions,
+      matchOwnClass(user, id),
+      changes,
     );
     if (!isEndAfterStart(classSession)) throw new ApiError("end_not_after_start", { field: "end" });
     if (!hasOccurrence(classSession)) {

@@ -7,6 +7,7 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import { isConstraintViolation, requireRow } from "../../database/errors.ts";
 import { fetchPage } from "../../database/pagination.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { MENU_DAY_UNIQUE_INDEX, menuDays } from "../../models/menuDays.ts";
 import type { MenuDayRow } from "../../models/menuDays.ts";
 import { getToday } from "../school.ts";
@@ -57,13 +58,8 @@ export function updateMenuDay(
   changes: Partial<MenuDayInput>,
 ): Promise<MenuDayRow> {
   return runTransaction(database, async (transaction) => {
-    const menuDay = requireRow(
-      await transaction
-        .update(menuDays)
-        .set({ ...changes, id })
-        .where(eq(menuDays.id, id))
-        .returning()
-        .catch(rethrowDuplicateMenu),
+    const menuDay = await updateRow(transaction, menuDays, eq(menuDays.id, id), changes).catch(
+      rethrowDuplicateMenu,
     );
     if (!hasDish(menuDay)) throw new ApiError("menu_day_empty", { field: "lunch" });
     return menuDay;

@@ -8,14 +8,13 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import type { Database } from "../../database/connection.ts";
 import { requireRow } from "../../database/errors.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { pollOptions, postImages, posts } from "../../models/posts.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
 import { assertFileKind } from "../files/references.ts";
 import { notifyUsers } from "../notifications/notifyUsers.ts";
 import { getPost } from "./readPosts.ts";
 import type { PostResponse } from "./readPosts.ts";
-
-const MAX_EXCERPT_LENGTH = 160;
 
 /** Staff post for any association or none. An editor posts for their own, by default the only one. */
 function resolveAssociationId(user: AuthenticatedUser, requestedId: string | null): string | null {
@@ -28,12 +27,7 @@ function resolveAssociationId(user: AuthenticatedUser, requestedId: string | nul
   return associationId;
 }
 
-async function notifyAnnouncement(transaction: Database, text: string): Promise<void> {
-  const characters = [...text];
-  const body =
-    characters.length > MAX_EXCERPT_LENGTH
-      ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join("")}…`
-      : text;
+async function notifyAnnouncement(transaction: Database, body: string): Promise<void> {
   await notifyUsers(transaction, {
     topic: "announcements",
     recipients: "all",
@@ -89,8 +83,7 @@ export async function updatePost(
   if (changes.pinned !== undefined && !hasRole(user, "staff"))
     throw new ApiError("announcement_staff_only");
   if (changes.text !== undefined && post.authorId !== user.id) throw new ApiError("forbidden");
-  if (Object.keys(changes).length > 0)
-    await context.database.update(posts).set(changes).where(eq(posts.id, postId));
+  await updateRow(context.database, posts, eq(posts.id, postId), changes);
   return { ...post, ...changes };
 }
 

@@ -15,6 +15,7 @@ import { runTransaction } from "../../database/connection.ts";
 import { requireRow } from "../../database/errors.ts";
 import { fetchPage } from "../../database/pagination.ts";
 import type { Keyset } from "../../database/pagination.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { hubEntries } from "../../models/hubEntries.ts";
 import type { HubEntryRow } from "../../models/hubEntries.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
@@ -130,16 +131,10 @@ export async function updateHubEntry(
   changes: z.output<typeof hubEntryChangesSchema>,
 ): Promise<HubEntryResponse> {
   await assertFileKind(context.database, "image", "coverFileId", [changes.coverFileId]);
-  if (Object.keys(changes).length > 0) {
-    await runTransaction(context.database, async (transaction) => {
-      const rows = await transaction
-        .update(hubEntries)
-        .set(changes)
-        .where(eq(hubEntries.id, entryId))
-        .returning();
-      assertValidHubEntry(requireRow(rows));
-    });
-  }
+  await runTransaction(context.database, async (transaction) => {
+    const row = await updateRow(transaction, hubEntries, eq(hubEntries.id, entryId), changes);
+    assertValidHubEntry(row);
+  });
   return getHubEntry(context, user, entryId);
 }
 

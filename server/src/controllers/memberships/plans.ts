@@ -9,6 +9,7 @@ import type { AppContext } from "../../context.ts";
 import { isConstraintViolation, requireRow } from "../../database/errors.ts";
 import { fetchPage } from "../../database/pagination.ts";
 import type { Keyset } from "../../database/pagination.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { membershipPlans } from "../../models/membershipPlans.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
 import { getToday } from "../school.ts";
@@ -59,15 +60,11 @@ export async function createPlan(
 }
 
 export function updatePlan(
-  context: AppContext,
+  { database }: AppContext,
   planId: string,
   changes: Partial<PlanInput>,
 ): Promise<MembershipPlan> {
-  if (Object.keys(changes).length === 0) return getPlan(context, planId);
-  return context.database
-    .update(membershipPlans)
-    .set(changes)
-    .where(eq(membershipPlans.id, planId))
-    .returning()
-    .then(requireRow, rethrowPlanError);
+  return updateRow(database, membershipPlans, eq(membershipPlans.id, planId), changes).catch(
+    rethrowPlanError,
+  );
 }

@@ -4,6 +4,7 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
 import type { Database } from "../../database/connection.ts";
 import { requireRow } from "../../database/errors.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { orders } from "../../models/orders.ts";
 import type { OrderRow } from "../../models/orders.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
@@ -27,16 +28,6 @@ async function lockUncollectedOrder(transaction: Database, orderId: string): Pro
     default:
       return order;
   }
-}
-
-async function updateOrder(
-  transaction: Database,
-  orderId: string,
-  changes: Partial<OrderRow>,
-): Promise<OrderRow> {
-  return requireRow(
-    await transaction.update(orders).set(changes).where(eq(orders.id, orderId)).returning(),
-  );
 }
 
 export function markOrderReady(
@@ -66,7 +57,7 @@ export function markOrderReady(
     const readyAt = context.clock.now();
     return toOrderResponse(
       staff,
-      await updateOrder(transaction, orderId, { status: "ready", readyAt }),
+      await updateRow(transaction, orders, eq(orders.id, orderId), { status: "ready", readyAt }),
     );
   });
 }
@@ -80,7 +71,7 @@ export function collectOrder(
   return runTransaction(context.database, async (transaction) => {
     const order = await lockUncollectedOrder(transaction, orderId);
     if (order.status !== "ready") throw new ApiError("order_not_ready");
-    const collectedOrder = await updateOrder(transaction, orderId, {
+    const collectedOrder = await updateRow(transaction, orders, eq(orders.id, orderId), {
       status: "collected",
       collectedAt: context.clock.now(),
       collectedBy: staff.id,

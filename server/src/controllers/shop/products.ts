@@ -16,6 +16,7 @@ import { requireRow } from "../../database/errors.ts";
 import { fetchPage, mapPage } from "../../database/pagination.ts";
 import type { Keyset } from "../../database/pagination.ts";
 import { matchSearchQuery } from "../../database/search.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { products } from "../../models/products.ts";
 import type { ProductRow } from "../../models/products.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
@@ -82,7 +83,7 @@ function buildStockUpdate({
   previousStock,
   editId,
 }: ProductChanges): PgUpdateSetSource<typeof products> {
-  if (stock === undefined) return { stock: sql`${products.stock}` };
+  if (stock === undefined) return {};
   if (previousStock === undefined) return { stock };
   const lastEditId = editId ?? null;
   const baseStock = sql`case when ${products.lastEditId} = ${lastEditId}
@@ -100,10 +101,9 @@ export async function updateProduct(
   { stock, previousStock, editId, ...changes }: ProductChanges,
 ): Promise<Product> {
   await assertFileKind(context.database, "image", "imageFileId", [changes.imageFileId]);
-  const rows = await context.database
-    .update(products)
-    .set({ ...changes, ...buildStockUpdate({ stock, previousStock, editId }) })
-    .where(eq(products.id, productId))
-    .returning();
-  return toProductResponse(context, requireRow(rows));
+  const row = await updateRow(context.database, products, eq(products.id, productId), {
+    ...changes,
+    ...buildStockUpdate({ stock, previousStock, editId }),
+  });
+  return toProductResponse(context, row);
 }

@@ -7,6 +7,7 @@ import { runTransaction } from "../../database/connection.ts";
 import { isConstraintViolation, requireRow } from "../../database/errors.ts";
 import { fetchPage } from "../../database/pagination.ts";
 import type { Keyset } from "../../database/pagination.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { associations } from "../../models/associations.ts";
 import { users } from "../../models/users.ts";
 
@@ -50,14 +51,11 @@ export function createAssociation(
 export function updateAssociation(
   { database }: AppContext,
   associationId: string,
-  input: AssociationInput,
+  changes: Partial<AssociationInput>,
 ): Promise<Association> {
-  return database
-    .update(associations)
-    .set(input)
-    .where(eq(associations.id, associationId))
-    .returning()
-    .then(requireRow, rethrowAssociationError);
+  return updateRow(database, associations, eq(associations.id, associationId), changes).catch(
+    rethrowAssociationError,
+  );
 }
 
 export function deleteAssociation({ database }: AppContext, associationId: string): Promise<void> {

@@ -10,6 +10,7 @@ import type { Database } from "../../database/connection.ts";
 import { fetchPage, mapPage } from "../../database/pagination.ts";
 import type { Keyset } from "../../database/pagination.ts";
 import { matchSearchQuery } from "../../database/search.ts";
+import { updateRow } from "../../database/updateRow.ts";
 import { associations } from "../../models/associations.ts";
 import { hasActiveMembership } from "../../models/memberships.ts";
 import { users } from "../../models/users.ts";
@@ -68,15 +69,11 @@ export async function updateUserAccess(
   const { roles } = changes;
   const assignedRoles = roles && assignedRoleSchema.options.filter((role) => roles.includes(role));
   const associationIds = changes.associationIds && [...new Set(changes.associationIds)];
-  if (assignedRoles || associationIds) {
-    await runTransaction(context.database, async (transaction) => {
-      if (roles && !roles.includes("admin")) await assertOtherAdminRemains(transaction, userId);
-      if (associationIds) await lockAssociations(transaction, associationIds);
-      await transaction
-        .update(users)
-        .set({ assignedRoles, associationIds })
-        .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-    });
-  }
+  await runTransaction(context.database, async (transaction) => {
+    if (roles && !roles.includes("admin")) await assertOtherAdminRemains(transaction, userId);
+    if (associationIds) await lockAssociations(transaction, associationIds);
+    const isTarget = and(eq(users.id, userId), isNull(users.deletedAt));
+    await updateRow(transaction, users, isTarget, { assignedRoles, associationIds });
+  });
   return getUser(context, userId);
 }
