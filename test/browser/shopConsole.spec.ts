@@ -1,3 +1,4 @@
+import { associationRoutes } from "@foyer/contract/associations";
 import { readFile } from "node:fs/promises";
 import { couponRoutes } from "@foyer/contract/coupons";
 import { productRoutes } from "@foyer/contract/products";
@@ -115,4 +116,17 @@ test("an admin manages associations, plans, roles and memberships, and exports t
     "Memberships,Cash,1,20,0,20,EUR",
   );
   await expectAccessible(page);
+});
+
+test("an admin renames and deletes an association", async ({ server, openApp }) => {
+  const admin = await server.signInAs("admin");
+  await admin.callRoute(associationRoutes.create, { body: { name: "Chess" } });
+  const { page } = await openApp({ user: admin, path: "/console/associations" });
+  await page.getByText("Chess", { exact: true }).click();
+  await page.getByLabel("Name", { exact: true }).fill("Board games");
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Delete Board games" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("Deleted")).toBeVisible();
+  await expect(page.getByRole("button", { name: /Chess|Board games/ })).toHaveCount(0);
 });

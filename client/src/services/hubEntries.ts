@@ -1,17 +1,11 @@
 import { hubEntryRoutes } from "@foyer/contract/hubEntries";
 import type { HubEntry, HubEntryInput, HubSection } from "@foyer/contract/hubEntries";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
-import { callApi } from "./api";
 import { findPagedItem } from "./routeCache";
-import {
-  useAllItemsQuery,
-  useApiMutation,
-  usePagedQuery,
-  useRouteMutation,
-  useRouteQuery,
-} from "./routeHooks";
+import { useAllItemsQuery, usePagedQuery, useRouteMutation, useRouteQuery } from "./routeHooks";
 import type { PagedQuery, RouteMutation } from "./routeHooks";
 import { useEditableQuery } from "./useEditableQuery";
+import { useSaveMutation } from "./useSaveMutation";
 
 export function useHubEntries(section: HubSection): PagedQuery<HubEntry> {
   return usePagedQuery(hubEntryRoutes.list, { query: { section } }, { persistence: "recent" });
@@ -41,14 +35,12 @@ export function useEditableHubEntry(id: string): UseQueryResult<HubEntry> {
   return useEditableQuery(hubEntryRoutes.get, { params: { id } });
 }
 
-export function useSaveHubEntry(id?: string): UseMutationResult<HubEntry, Error, HubEntryInput> {
-  return useApiMutation(
-    (body: HubEntryInput) =>
-      id
-        ? callApi(hubEntryRoutes.update, { params: { id }, body })
-        : callApi(hubEntryRoutes.create, { body }),
-    { invalidates: [hubEntryRoutes.list, hubEntryRoutes.get] },
-  );
+export function useSaveHubEntry(
+  entry?: HubEntry,
+): UseMutationResult<HubEntry, Error, HubEntryInput> {
+  return useSaveMutation(hubEntryRoutes, entry, {
+    invalidates: [hubEntryRoutes.list, hubEntryRoutes.get],
+  });
 }
 
 export function useDeleteHubEntry(): RouteMutation<typeof hubEntryRoutes.delete> {

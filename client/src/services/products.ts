@@ -3,10 +3,10 @@ import type { Product, ProductCategory, ProductInput } from "@foyer/contract/pro
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { callApi } from "./api";
-import { useApiMutation, usePagedQuery } from "./routeHooks";
+import { usePagedQuery } from "./routeHooks";
 import type { PagedQuery } from "./routeHooks";
 import { useEditableQuery } from "./useEditableQuery";
+import { useSaveMutation } from "./useSaveMutation";
 
 export function useProducts(category?: ProductCategory): PagedQuery<Product> {
   return usePagedQuery(productRoutes.list, { query: { category } }, { persistence: "recent" });
@@ -20,17 +20,10 @@ export function useEditableProduct(id: string): UseQueryResult<Product> {
   return useEditableQuery(productRoutes.get, { params: { id } });
 }
 
-/** `product` on the first render must be the one that the form was filled from. */
 export function useSaveProduct(product?: Product): UseMutationResult<Product, Error, ProductInput> {
-  const [edit] = useState(() => ({ previousStock: product?.stock, editId: randomUUID() }));
-  return useApiMutation(
-    (body) =>
-      product
-        ? callApi(productRoutes.update, {
-            params: { id: product.id },
-            body: { ...body, ...edit },
-          })
-        : callApi(productRoutes.create, { body }),
-    { invalidates: [productRoutes.list] },
-  );
+  const [editId] = useState(() => randomUUID());
+  return useSaveMutation(productRoutes, product, {
+    invalidates: [productRoutes.list],
+    updateFields: { previousStock: product?.stock, editId },
+  });
 }

@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "../buttons/Button";
-import { useOverlays } from "../overlays/useOverlays";
+import { useDestructiveAction } from "../overlays/useDestructiveAction";
 import type { SchemaForm } from "./useSchemaForm";
 
 interface FormDeleteButtonProps<Values extends FieldValues> {
@@ -23,9 +22,8 @@ export function FormDeleteButton<Values extends FieldValues>({
   confirmMessage,
   onDelete,
 }: FormDeleteButtonProps<Values>): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation, showToast } = useOverlays();
+  const runDestructiveAction = useDestructiveAction();
   const [isDeleted, setIsDeleted] = useState(false);
   const canLeave = isDeleted && !form.formState.isDirty;
 
@@ -34,20 +32,23 @@ export function FormDeleteButton<Values extends FieldValues>({
   }, [canLeave, navigation]);
 
   async function deleteEntity(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: confirmTitle,
-      message: confirmMessage,
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
     await onDelete();
-    showToast(t("common.deleted"));
     form.clearForm();
     setIsDeleted(true);
   }
 
   return (
-    <Button variant="dangerTonal" icon="delete-outline" label={label} onPress={deleteEntity} />
+    <Button
+      variant="dangerTonal"
+      icon="delete-outline"
+      label={label}
+      onPress={() =>
+        runDestructiveAction({
+          title: confirmTitle,
+          message: confirmMessage,
+          onConfirm: deleteEntity,
+        })
+      }
+    />
   );
 }

@@ -8,20 +8,17 @@ import { useSchemaForm } from "../../components/forms/useSchemaForm";
 import { useSaveAssociation } from "../../services/associations";
 
 interface AssociationSheetProps {
-  /** Without an `id`, the sheet creates an association. */
-  association: Partial<Association>;
+  /** Without it, the sheet creates an association. */
+  association?: Association;
   onClose: () => void;
 }
 
-export function AssociationSheet({
-  association: { id, name = "" },
-  onClose,
-}: AssociationSheetProps): ReactElement {
+export function AssociationSheet({ association, onClose }: AssociationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const saveAssociation = useSaveAssociation(id);
+  const saveAssociation = useSaveAssociation(association);
   const form = useSchemaForm({
     schema: associationInputSchema,
-    defaultValues: { name },
+    defaultValues: { name: association?.name ?? "" },
     onSubmit: (input) => saveAssociation.mutateAsync(input),
     onSuccess: onClose,
   });
@@ -30,7 +27,7 @@ export function AssociationSheet({
       form={form}
       isOpen
       onClose={onClose}
-      title={t(id ? "admin.associations.editTitle" : "admin.associations.newTitle")}
+      title={t(association ? "admin.associations.editTitle" : "admin.associations.newTitle")}
       submitLabel={t("common.save")}
     >
       <TextField

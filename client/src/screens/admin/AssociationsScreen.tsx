@@ -9,25 +9,23 @@ import { Avatar } from "../../components/graphics/Avatar";
 import { Screen } from "../../components/layout/Screen";
 import { ListGroup } from "../../components/lists/ListGroup";
 import { ListRow } from "../../components/lists/ListRow";
-import { useOverlays } from "../../components/overlays/useOverlays";
+import { useDestructiveAction } from "../../components/overlays/useDestructiveAction";
 import { useAssociations, useDeleteAssociation } from "../../services/associations";
 import { AssociationSheet } from "./AssociationSheet";
 
 export function AssociationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { requestConfirmation } = useOverlays();
+  const runDestructiveAction = useDestructiveAction();
   const query = useAssociations();
   const deletion = useDeleteAssociation();
-  const [editedAssociation, setEditedAssociation] = useState<Partial<Association>>();
+  const [sheet, setSheet] = useState<{ association?: Association }>();
 
-  async function deleteAssociation({ id, name }: Association): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function deleteAssociation({ id, name }: Association): Promise<void> {
+    return runDestructiveAction({
       title: t("admin.associations.deleteTitle", { name }),
       message: t("admin.associations.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
+      onConfirm: () => deletion.mutateAsync({ params: { id } }),
     });
-    if (isConfirmed) await deletion.mutateAsync({ params: { id } });
   }
 
   return (
@@ -35,10 +33,7 @@ export function AssociationsScreen(): ReactElement {
       title={t("admin.associations.title")}
       onRefresh={query.refetch}
       floatingButton={
-        <FloatingButton
-          label={t("admin.associations.newTitle")}
-          onPress={() => setEditedAssociation({})}
-        />
+        <FloatingButton label={t("admin.associations.newTitle")} onPress={() => setSheet({})} />
       }
     >
       <ScreenState
@@ -57,7 +52,7 @@ export function AssociationsScreen(): ReactElement {
                 key={association.id}
                 leading={<Avatar name={association.name} />}
                 title={association.name}
-                onPress={() => setEditedAssociation(association)}
+                onPress={() => setSheet({ association })}
                 trailing={
                   <IconButton
                     icon="delete-outline"
@@ -71,11 +66,8 @@ export function AssociationsScreen(): ReactElement {
           </ListGroup>
         )}
       </ScreenState>
-      {editedAssociation && (
-        <AssociationSheet
-          association={editedAssociation}
-          onClose={() => setEditedAssociation(undefined)}
-        />
+      {sheet && (
+        <AssociationSheet association={sheet.association} onClose={() => setSheet(undefined)} />
       )}
     </Screen>
   );

@@ -18,7 +18,7 @@ import { useToday } from "../../services/useToday";
 function PlanForm({ plan, title }: { plan?: MembershipPlan; title: string }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const savePlan = useSavePlan(plan?.id);
+  const savePlan = useSavePlan(plan);
   const form = useSchemaForm({
     schema: planInputSchema,
     defaultValues: plan ?? { name: "", validFrom: today, benefits: [], active: true },

@@ -10,35 +10,33 @@ import { FormDeleteButton } from "../../components/forms/FormDeleteButton";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { TimeField } from "../../components/forms/TimeField";
+import { useCloseSavedForm } from "../../components/forms/useCloseSavedForm";
 import { useSchemaForm } from "../../components/forms/useSchemaForm";
-import { useOverlays } from "../../components/overlays/useOverlays";
 import { useFormatters } from "../../formatting/useFormatters";
-import { useAppNavigation } from "../../routes/navigation";
 import { useDeleteClassSession, useSaveClassSession } from "../../services/classSessions";
 
-/** Edits `classSession` if it has an id, and otherwise creates a class from its values. */
-export function ClassForm({ classSession }: { classSession: Partial<ClassSession> }): ReactElement {
-  const { id, userId, ...values } = classSession;
+interface ClassFormProps {
+  /** Without it, the form creates a class from `initialValues`. */
+  classSession?: ClassSession;
+  initialValues?: Partial<ClassSession>;
+}
+
+export function ClassForm({ classSession, initialValues }: ClassFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { formatWeekday } = useFormatters();
-  const { showToast } = useOverlays();
-  const saveClassSession = useSaveClassSession(id);
+  const saveClassSession = useSaveClassSession(classSession);
   const deleteClassSession = useDeleteClassSession();
   const form = useSchemaForm({
     schema: classSessionInputSchema,
-    defaultValues: { title: "", room: "", ...values },
+    defaultValues: classSession ?? { title: "", room: "", ...initialValues },
     onSubmit: (input) => saveClassSession.mutateAsync(input),
-    onSuccess: () => {
-      showToast(t("common.saved"));
-      navigation.goBack();
-    },
+    onSuccess: useCloseSavedForm(),
   });
 
   return (
     <FormScreen
       form={form}
-      title={t(id ? "calendar.classForm.editTitle" : "calendar.classForm.newTitle")}
+      title={t(classSession ? "calendar.classForm.editTitle" : "calendar.classForm.newTitle")}
       submitLabel={t("common.save")}
     >
       <TextField form={form} name="title" label={t("calendar.classForm.title")} />
@@ -69,13 +67,13 @@ export function ClassForm({ classSession }: { classSession: Partial<ClassSession
         label={t("calendar.classForm.repeatUntil")}
         hint={t("calendar.classForm.repeatHint")}
       />
-      {id !== undefined && (
+      {classSession && (
         <FormDeleteButton
           form={form}
           label={t("calendar.classForm.delete")}
           confirmTitle={t("calendar.classForm.deleteTitle")}
           confirmMessage={t("calendar.classForm.deleteMessage")}
-          onDelete={() => deleteClassSession.mutateAsync({ params: { id } })}
+          onDelete={() => deleteClassSession.mutateAsync({ params: { id: classSession.id } })}
         />
       )}
     </FormScreen>

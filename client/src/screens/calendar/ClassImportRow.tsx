@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/buttons/IconButton";
 import { SourceIcon } from "../../components/calendar/SourceIcon";
 import { ListRow } from "../../components/lists/ListRow";
-import { useOverlays } from "../../components/overlays/useOverlays";
+import { useDestructiveAction } from "../../components/overlays/useDestructiveAction";
 import { Text } from "../../components/text/Text";
 import { useFormatters } from "../../formatting/useFormatters";
 import { getTimetableName, useDeleteClassImport } from "../../services/classImports";
@@ -12,22 +12,20 @@ import { getTimetableName, useDeleteClassImport } from "../../services/classImpo
 export function ClassImportRow({ classImport }: { classImport: ClassImport }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatShortDate } = useFormatters();
-  const { requestConfirmation, showToast } = useOverlays();
+  const runDestructiveAction = useDestructiveAction();
   const deleteClassImport = useDeleteClassImport();
   const { id, sessionCount, firstStartsAt, lastStartsAt, importedAt } = classImport;
   const name = getTimetableName(classImport);
   const counts = { count: sessionCount, total: formatNumber(sessionCount) };
 
-  async function removeImport(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removeImport(): Promise<void> {
+    return runDestructiveAction({
       title: t("calendar.imports.removeTitle"),
       message: t("calendar.imports.removeMessage", counts),
       confirmLabel: t("common.remove"),
-      isDestructive: true,
+      successMessage: t("calendar.imports.removed"),
+      onConfirm: () => deleteClassImport.mutateAsync({ params: { id } }),
     });
-    if (!isConfirmed) return;
-    await deleteClassImport.mutateAsync({ params: { id } });
-    showToast(t("calendar.imports.removed"));
   }
 
   return (

@@ -2,12 +2,14 @@ import { dateSchema } from "@foyer/contract/core/fields";
 import { getWeekday, getWeekStart } from "@foyer/contract/core/weekdays";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "../../routes/navigation";
-import { useSchoolClock } from "../../services/calendar";
+import { useToday } from "../../services/useToday";
 import { ClassForm } from "./ClassForm";
 
 export function NewClassScreen({ route }: ScreenProps<"NewClass">): ReactElement {
-  const today = useSchoolClock().date;
+  const today = useToday();
   // A deep link can carry any text.
   const date = dateSchema.catch(today).parse(route.params?.date);
-  return <ClassForm classSession={{ weekday: getWeekday(date), repeatFrom: getWeekStart(date) }} />;
+  return (
+    <ClassForm initialValues={{ weekday: getWeekday(date), repeatFrom: getWeekStart(date) }} />
+  );
 }

@@ -1,5 +1,6 @@
 import type { Post } from "@foyer/contract/posts";
 import { useTranslation } from "react-i18next";
+import { useDestructiveAction } from "../../components/overlays/useDestructiveAction";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { useCurrentUser, useHasRole } from "../../providers/session";
 import { useDeletePost, useUpdatePost } from "../../services/posts";
@@ -8,23 +9,20 @@ import { useReportContent } from "../reports/useReportContent";
 /** Returns the function that opens a post's action menu. */
 export function usePostMenu(): (post: Post) => void {
   const { t } = useTranslation();
-  const { openActionMenu, requestConfirmation, showToast } = useOverlays();
+  const { openActionMenu } = useOverlays();
+  const runDestructiveAction = useDestructiveAction();
   const user = useCurrentUser();
   const isStaff = useHasRole("staff");
   const reportContent = useReportContent();
   const updatePost = useUpdatePost();
   const deletePost = useDeletePost();
 
-  async function confirmDeletion(id: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(id: string): Promise<void> {
+    return runDestructiveAction({
       title: t("feed.deleteTitle"),
       message: t("feed.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
+      onConfirm: () => deletePost.mutateAsync({ params: { id } }),
     });
-    if (!isConfirmed) return;
-    await deletePost.mutateAsync({ params: { id } });
-    showToast(t("common.deleted"));
   }
 
   return ({ id, authorId, pinned }) => {

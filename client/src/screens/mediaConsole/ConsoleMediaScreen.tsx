@@ -3,15 +3,13 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { SearchField } from "../../components/controls/SearchField";
 import { Badge } from "../../components/feedback/Badge";
-import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
-import { PagedList } from "../../components/lists/PagedList";
 import { useFormatters } from "../../formatting/useFormatters";
 import type { ScreenProps } from "../../routes/navigation";
 import { useConsoleMediaItems } from "../../services/mediaConsole/items";
+import { ConsoleList } from "../console/ConsoleList";
 import { ItemCover } from "../media/ItemCover";
 
 export function ConsoleMediaScreen({ navigation }: ScreenProps<"ConsoleMedia">): ReactElement {
@@ -42,31 +40,19 @@ export function ConsoleMediaScreen({ navigation }: ScreenProps<"ConsoleMedia">):
   }
 
   return (
-    <Screen
+    <ConsoleList
       title={t("mediaConsole.title")}
-      isScrollable={false}
-      floatingButton={
-        <FloatingButton
-          label={t("mediaConsole.create")}
-          onPress={() => navigation.navigate("MediaItemForm")}
-        />
-      }
-    >
-      <PagedList
-        query={query}
-        isGrouped
-        header={<SearchField label={t("mediaConsole.search")} onSearch={setSearchText} />}
-        empty={
-          searchText
-            ? { icon: "search", title: t("common.noResults"), message: t("common.noResultsHint") }
-            : {
-                icon: "play-circle",
-                title: t("mediaConsole.empty"),
-                message: t("mediaConsole.emptyHint"),
-              }
-        }
-        renderItem={renderRow}
-      />
-    </Screen>
+      createLabel={t("mediaConsole.create")}
+      onCreate={() => navigation.navigate("MediaItemForm")}
+      query={query}
+      header={<SearchField label={t("mediaConsole.search")} onSearch={setSearchText} />}
+      isSearching={searchText !== ""}
+      empty={{
+        icon: "play-circle",
+        title: t("mediaConsole.empty"),
+        message: t("mediaConsole.emptyHint"),
+      }}
+      renderItem={renderRow}
+    />
   );
 }

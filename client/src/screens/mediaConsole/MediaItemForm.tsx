@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "../../components/forms/DateTimeField";
+import { DiscardDraftButton } from "../../components/forms/DiscardDraftButton";
 import { FormDeleteButton } from "../../components/forms/FormDeleteButton";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { ImageField } from "../../components/forms/ImageField";
@@ -29,11 +30,13 @@ export function MediaItemForm({ item }: { item?: MediaItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
-  const saveItem = useSaveMediaItem(item?.id);
+  const saveItem = useSaveMediaItem(item);
   const deleteItem = useDeleteMediaItem();
   const form = useSchemaForm({
     schema: createMediaItemSchema,
     defaultValues: toMediaItemInput(item),
+    // A stored draft of an edit could later overwrite a colleague's newer version.
+    draftName: item ? undefined : "mediaItem",
     onSubmit: (values) => saveItem.mutateAsync(values),
     onSuccess({ isScheduled }) {
       const creationKey = isScheduled ? "mediaConsole.scheduled" : "mediaConsole.published";
@@ -51,6 +54,7 @@ export function MediaItemForm({ item }: { item?: MediaItem }): ReactElement {
       form={form}
       title={t(item ? "mediaConsole.edit" : "mediaConsole.create")}
       submitLabel={item ? t("common.save") : createLabel}
+      actions={form.draftName && <DiscardDraftButton draftName={form.draftName} />}
     >
       {!item && <MediaTypeControl form={form} type={type} />}
       {fileKind && <MediaFileField key={fileKind} form={form} kind={fileKind} savedFile={item} />}

@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryFallback } from "../../components/feedback/QueryFallback";
-import { Screen } from "../../components/layout/Screen";
+import { FormLoader } from "../../components/forms/FormLoader";
 import type { ScreenProps } from "../../routes/navigation";
-import { useEditedMenuDay } from "../../services/menuDays";
+import { useEditableMenuDay } from "../../services/menuDays";
 import { MenuForm } from "./MenuForm";
 
 export function EditMenuScreen({ route }: ScreenProps<"EditMenu">): ReactElement {
   const { t } = useTranslation();
-  const query = useEditedMenuDay(route.params.menuDayId);
-  if (query.data) return <MenuForm menuDay={query.data} />;
+  const query = useEditableMenuDay(route.params.menuDayId);
   return (
-    <Screen title={t("calendar.menus.editTitle")}>
-      <QueryFallback query={query} />
-    </Screen>
+    <FormLoader query={query} title={t("calendar.menus.editTitle")}>
+      {(menuDay) => <MenuForm menuDay={menuDay} />}
+    </FormLoader>
   );
 }

@@ -7,33 +7,27 @@ import { FormDeleteButton } from "../../components/forms/FormDeleteButton";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { LineListField } from "../../components/forms/LineListField";
 import { TextField } from "../../components/forms/TextField";
+import { useCloseSavedForm } from "../../components/forms/useCloseSavedForm";
 import { useSchemaForm } from "../../components/forms/useSchemaForm";
-import { useOverlays } from "../../components/overlays/useOverlays";
-import { useAppNavigation } from "../../routes/navigation";
 import { useDeleteMenuDay, useSaveMenuDay } from "../../services/menuDays";
+import { useToday } from "../../services/useToday";
 
-/** Edits `menuDay` if it has an id, and otherwise creates a menu from its values. */
-export function MenuForm({ menuDay }: { menuDay: Partial<MenuDay> }): ReactElement {
-  const { id, ...values } = menuDay;
+export function MenuForm({ menuDay }: { menuDay?: MenuDay }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { showToast } = useOverlays();
-  const saveMenuDay = useSaveMenuDay(id);
+  const today = useToday();
+  const saveMenuDay = useSaveMenuDay(menuDay);
   const deleteMenuDay = useDeleteMenuDay();
   const form = useSchemaForm({
     schema: menuDayInputSchema,
-    defaultValues: { venue: "", lunch: [], dinner: [], ...values },
+    defaultValues: menuDay ?? { date: today, venue: "", lunch: [], dinner: [] },
     onSubmit: (input) => saveMenuDay.mutateAsync(input),
-    onSuccess: () => {
-      showToast(t("common.saved"));
-      navigation.goBack();
-    },
+    onSuccess: useCloseSavedForm(),
   });
 
   return (
     <FormScreen
       form={form}
-      title={t(id ? "calendar.menus.editTitle" : "calendar.menus.newTitle")}
+      title={t(menuDay ? "calendar.menus.editTitle" : "calendar.menus.newTitle")}
       submitLabel={t("common.save")}
     >
       <DateField form={form} name="date" label={t("calendar.menus.date")} />
@@ -47,13 +41,13 @@ export function MenuForm({ menuDay }: { menuDay: Partial<MenuDay> }): ReactEleme
           hint={t("calendar.menus.dishesHint")}
         />
       ))}
-      {id !== undefined && (
+      {menuDay && (
         <FormDeleteButton
           form={form}
           label={t("calendar.menus.delete")}
           confirmTitle={t("calendar.menus.deleteTitle")}
           confirmMessage={t("calendar.menus.deleteMessage")}
-          onDelete={() => deleteMenuDay.mutateAsync({ params: { id } })}
+          onDelete={() => deleteMenuDay.mutateAsync({ params: { id: menuDay.id } })}
         />
       )}
     </FormScreen>

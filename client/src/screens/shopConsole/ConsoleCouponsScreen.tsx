@@ -2,17 +2,15 @@ import type { Coupon } from "@foyer/contract/coupons";
 import { millisecondsInMinute } from "date-fns/constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { Badge } from "../../components/feedback/Badge";
-import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
-import { PagedList } from "../../components/lists/PagedList";
 import { Text } from "../../components/text/Text";
 import { useFormatters } from "../../formatting/useFormatters";
 import { useAppNavigation } from "../../routes/navigation";
 import type { ScreenProps } from "../../routes/navigation";
 import { useConsoleCoupons } from "../../services/coupons";
 import { useServerTime } from "../../services/serverClock";
+import { ConsoleList } from "../console/ConsoleList";
 import { useCouponSummary } from "../wallet/useCouponSummary";
 
 function ConsoleCouponRow({ coupon, nowMs }: { coupon: Coupon; nowMs: number }): ReactElement {
@@ -46,26 +44,17 @@ export function ConsoleCouponsScreen({ navigation }: ScreenProps<"ConsoleCoupons
   const query = useConsoleCoupons();
   const nowMs = useServerTime(millisecondsInMinute);
   return (
-    <Screen
+    <ConsoleList
       title={t("shop.coupons.title")}
-      isScrollable={false}
-      floatingButton={
-        <FloatingButton
-          label={t("shop.coupons.newTitle")}
-          onPress={() => navigation.navigate("NewCoupon")}
-        />
-      }
-    >
-      <PagedList
-        query={query}
-        isGrouped
-        empty={{
-          icon: "local-offer",
-          title: t("shop.coupons.empty"),
-          message: t("shop.coupons.emptyHint"),
-        }}
-        renderItem={(coupon) => <ConsoleCouponRow coupon={coupon} nowMs={nowMs} />}
-      />
-    </Screen>
+      createLabel={t("shop.coupons.newTitle")}
+      onCreate={() => navigation.navigate("NewCoupon")}
+      query={query}
+      empty={{
+        icon: "local-offer",
+        title: t("shop.coupons.empty"),
+        message: t("shop.coupons.emptyHint"),
+      }}
+      renderItem={(coupon) => <ConsoleCouponRow coupon={coupon} nowMs={nowMs} />}
+    />
   );
 }

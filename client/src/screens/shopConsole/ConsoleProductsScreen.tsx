@@ -1,15 +1,13 @@
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { SearchField } from "../../components/controls/SearchField";
 import { Badge } from "../../components/feedback/Badge";
-import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
-import { PagedList } from "../../components/lists/PagedList";
 import { useFormatters } from "../../formatting/useFormatters";
 import type { ScreenProps } from "../../routes/navigation";
 import { useConsoleProducts } from "../../services/products";
+import { ConsoleList } from "../console/ConsoleList";
 import { ProductImage } from "../shop/ProductImage";
 import { StockLabel } from "../shop/StockLabel";
 
@@ -21,37 +19,29 @@ export function ConsoleProductsScreen({
   const [searchText, setSearchText] = useState("");
   const query = useConsoleProducts(searchText);
   return (
-    <Screen
+    <ConsoleList
       title={t("shop.products.title")}
-      isScrollable={false}
-      floatingButton={
-        <FloatingButton
-          label={t("shop.products.newTitle")}
-          onPress={() => navigation.navigate("NewProduct")}
-        />
-      }
-    >
-      <PagedList
-        query={query}
-        isGrouped
-        header={<SearchField label={t("shop.products.search")} onSearch={setSearchText} />}
-        empty={{
-          icon: "inventory-2",
-          title: t(searchText ? "common.noResults" : "shop.products.empty"),
-          message: t(searchText ? "common.noResultsHint" : "shop.products.emptyHint"),
-        }}
-        renderItem={(product) => (
-          <ListRow
-            leading={<ProductImage product={product} className="h-14 w-14 rounded-xl" />}
-            title={product.name}
-            subtitle={`${formatPrice(product.priceRegular)} · ${t("shop.memberPrice", { price: formatPrice(product.priceMember) })}`}
-            badge={!product.active && <Badge label={t("shop.products.inactive")} />}
-            onPress={() => navigation.navigate("EditProduct", { productId: product.id })}
-          >
-            <StockLabel stock={product.stock} />
-          </ListRow>
-        )}
-      />
-    </Screen>
+      createLabel={t("shop.products.newTitle")}
+      onCreate={() => navigation.navigate("NewProduct")}
+      query={query}
+      header={<SearchField label={t("shop.products.search")} onSearch={setSearchText} />}
+      isSearching={searchText !== ""}
+      empty={{
+        icon: "inventory-2",
+        title: t("shop.products.empty"),
+        message: t("shop.products.emptyHint"),
+      }}
+      renderItem={(product) => (
+        <ListRow
+          leading={<ProductImage product={product} className="h-14 w-14 rounded-xl" />}
+          title={product.name}
+          subtitle={`${formatPrice(product.priceRegular)} · ${t("shop.memberPrice", { price: formatPrice(product.priceMember) })}`}
+          badge={!product.active && <Badge label={t("shop.products.inactive")} />}
+          onPress={() => navigation.navigate("EditProduct", { productId: product.id })}
+        >
+          <StockLabel stock={product.stock} />
+        </ListRow>
+      )}
+    />
   );
 }

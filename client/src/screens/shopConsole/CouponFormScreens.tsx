@@ -21,7 +21,7 @@ import { useAllHubEntries } from "../../services/hubEntries";
 function CouponForm({ coupon, title }: { coupon?: Coupon; title: string }): ReactElement {
   const { t } = useTranslation();
   const { data: partners = [] } = useAllHubEntries("partner");
-  const saveCoupon = useSaveCoupon(coupon?.id);
+  const saveCoupon = useSaveCoupon(coupon);
   const form = useSchemaForm({
     schema: couponInputSchema,
     defaultValues: coupon ?? {

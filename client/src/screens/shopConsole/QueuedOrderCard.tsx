@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/layout/Card";
 import { ValueRow } from "../../components/layout/ValueRow";
+import { useDestructiveAction } from "../../components/overlays/useDestructiveAction";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { Text } from "../../components/text/Text";
 import { formatOrderLine } from "../../formatting/formatOrderLine";
@@ -16,7 +17,8 @@ export function QueuedOrderCard({ order }: { order: QueuedOrder }): ReactElement
   const { id, number } = order;
   const { t } = useTranslation();
   const { formatMoney, formatTimestamp } = useFormatters();
-  const { requestConfirmation, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const runDestructiveAction = useDestructiveAction();
   const { navigate } = useAppNavigation();
   const readyMutation = useMarkOrderReady();
   const refundMutation = useRefundOrder();
@@ -27,16 +29,14 @@ export function QueuedOrderCard({ order }: { order: QueuedOrder }): ReactElement
     showToast(t("shop.queue.markedReady", { number }));
   }
 
-  async function refundOrder(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function refundOrder(): Promise<void> {
+    return runDestructiveAction({
       title: t("shop.queue.refundTitle", { number }),
       message: t("shop.queue.refundMessage", { name, amount: formatMoney(order.total) }),
       confirmLabel: t("shop.queue.refund"),
-      isDestructive: true,
+      successMessage: t("shop.queue.refunded", { number }),
+      onConfirm: () => refundMutation.mutateAsync({ params: { id } }),
     });
-    if (!isConfirmed) return;
-    await refundMutation.mutateAsync({ params: { id } });
-    showToast(t("shop.queue.refunded", { number }));
   }
 
   return (

@@ -2,11 +2,11 @@ import type { RouteRequest } from "@foyer/contract/core/route";
 import { mediaItemRoutes } from "@foyer/contract/mediaItems";
 import type { MediaItem, MediaItemSummary } from "@foyer/contract/mediaItems";
 import { buildYouTubeUrl } from "@foyer/contract/youtube";
-import { useQuery } from "@tanstack/react-query";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
-import { callApi } from "../api";
-import { useApiMutation, usePagedQuery, useRouteMutation } from "../routeHooks";
+import { usePagedQuery, useRouteMutation } from "../routeHooks";
 import type { PagedQuery, RouteMutation } from "../routeHooks";
+import { useEditableQuery } from "../useEditableQuery";
+import { useSaveMutation } from "../useSaveMutation";
 
 export type MediaItemInput = RouteRequest<typeof mediaItemRoutes.create>["body"];
 
@@ -30,24 +30,15 @@ export function useConsoleMediaItems(query: string): PagedQuery<MediaItemSummary
   return usePagedQuery(mediaItemRoutes.list, { query: { query, includeScheduled: true } });
 }
 
-/** Bypasses the reader's cached copy, which could overwrite a colleague's newer edit. */
 export function useEditableMediaItem(id: string): UseQueryResult<MediaItem> {
-  return useQuery({
-    queryKey: ["editableMediaItem", id],
-    queryFn: () => callApi(mediaItemRoutes.get, { params: { id } }),
-    gcTime: 0,
-    staleTime: Infinity,
-  });
+  return useEditableQuery(mediaItemRoutes.get, { params: { id } });
 }
 
-export function useSaveMediaItem(id?: string): UseMutationResult<MediaItem, Error, MediaItemInput> {
-  return useApiMutation(
-    (body) =>
-      id
-        ? callApi(mediaItemRoutes.update, { params: { id }, body })
-        : callApi(mediaItemRoutes.create, { body }),
-    MUTATION_OPTIONS,
-  );
+export function useSaveMediaItem(
+  item?: MediaItem,
+): UseMutationResult<MediaItem, Error, MediaItemInput> {
+  const original = item && { id: item.id, ...toMediaItemInput(item) };
+  return useSaveMutation(mediaItemRoutes, original, MUTATION_OPTIONS);
 }
 
 export function useDeleteMediaItem(): RouteMutation<typeof mediaItemRoutes.delete> {

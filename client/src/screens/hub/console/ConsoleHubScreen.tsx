@@ -1,12 +1,10 @@
 import type { HubEntry } from "@foyer/contract/hubEntries";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FloatingButton } from "../../../components/buttons/FloatingButton";
 import { Badge } from "../../../components/feedback/Badge";
-import { Screen } from "../../../components/layout/Screen";
-import { PagedList } from "../../../components/lists/PagedList";
 import type { ScreenProps } from "../../../routes/navigation";
 import { useHubEntries } from "../../../services/hubEntries";
+import { ConsoleList } from "../../console/ConsoleList";
 import { HubEntryRow } from "../HubEntryRow";
 import { SECTION_ICONS } from "../sectionIcons";
 import { parseSectionParam } from "./parseSectionParam";
@@ -22,32 +20,23 @@ export function ConsoleHubScreen({ route, navigation }: ScreenProps<"ConsoleHub"
   }
 
   return (
-    <Screen
+    <ConsoleList
       title={t(`hub.console.sections.${section}`)}
-      isScrollable={false}
-      floatingButton={
-        <FloatingButton
-          label={t(`hub.console.create.${section}`)}
-          onPress={() => navigation.navigate("HubEntryForm", { section })}
+      createLabel={t(`hub.console.create.${section}`)}
+      onCreate={() => navigation.navigate("HubEntryForm", { section })}
+      query={query}
+      empty={{
+        icon: SECTION_ICONS[section],
+        title: t("hub.console.empty"),
+        message: t("hub.console.emptyHint"),
+      }}
+      renderItem={(entry) => (
+        <HubEntryRow
+          entry={entry}
+          badge={renderBadge(entry)}
+          onPress={() => navigation.navigate("HubEntryForm", { section, entryId: entry.id })}
         />
-      }
-    >
-      <PagedList
-        query={query}
-        isGrouped
-        empty={{
-          icon: SECTION_ICONS[section],
-          title: t("hub.console.empty"),
-          message: t("hub.console.emptyHint"),
-        }}
-        renderItem={(entry) => (
-          <HubEntryRow
-            entry={entry}
-            badge={renderBadge(entry)}
-            onPress={() => navigation.navigate("HubEntryForm", { section, entryId: entry.id })}
-          />
-        )}
-      />
-    </Screen>
+      )}
+    />
   );
 }

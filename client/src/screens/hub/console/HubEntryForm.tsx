@@ -36,7 +36,7 @@ export function HubEntryForm({
   entry?: HubEntry;
 }): ReactElement {
   const { t } = useTranslation();
-  const saveEntry = useSaveHubEntry(entry?.id);
+  const saveEntry = useSaveHubEntry(entry);
   const deleteEntry = useDeleteHubEntry();
   const isHousing = section === "housing";
   const form = useSchemaForm({
