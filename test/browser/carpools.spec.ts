@@ -26,6 +26,7 @@ test("a driver offers a ride, a rider joins and leaves it, and the driver cancel
   await driverPage.getByLabel("Departure, date").fill("2020-06-12");
   await driverPage.getByLabel("Departure, time").fill("17:30");
   await driverPage.getByLabel("Seats offered").fill("1");
+  await expect(driverPage.getByLabel("Departure, date")).toHaveValue("12/06/2020");
   await driverPage.getByRole("button", { name: "Publish" }).click();
   await expect(driverPage.getByText("Choose a departure in the future")).toBeVisible();
   await driverPage.getByLabel("Departure, date").fill("2099-06-12");

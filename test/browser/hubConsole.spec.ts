@@ -1,4 +1,5 @@
 import { hubEntryRoutes } from "@foyer/contract/hubEntries";
+import { createHubEntry, HOUSING_LISTING } from "../support/hubFixtures.ts";
 import { expectAccessible } from "./support/accessibility.ts";
 import { expect, test } from "./support/fixtures.ts";
 
@@ -30,6 +31,38 @@ test("staff create a building from pasted coordinates, edit it and delete it", a
   await page.getByRole("button", { name: "Delete" }).click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("Nothing here yet")).toBeVisible();
+});
+
+test("an edit form starts from the saved entry and keeps a concurrent change of another field", async ({
+  server,
+  openApp,
+}) => {
+  const staff = await server.signInAs("staff");
+  const params = await createHubEntry(staff, HOUSING_LISTING);
+  const { page } = await openApp({ user: staff, path: `/hub/entries/${params.id}` });
+  await expect(page.getByText(HOUSING_LISTING.body)).toBeVisible();
+  await staff.callRoute(hubEntryRoutes.update, { params, body: { body: "Unfurnished." } });
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("tab", { name: "More" }).click();
+  await page.getByRole("button", { name: "Console" }).click();
+  await page.getByRole("button", { name: "Housing" }).click();
+  await page.getByRole("button", { name: HOUSING_LISTING.title }).click();
+  const descriptionInput = page.getByLabel("Description");
+  await expect(descriptionInput).toHaveValue("Unfurnished.");
+
+  await staff.callRoute(hubEntryRoutes.update, { params, body: { rent: 50_000 } });
+  const body = "Bright.\n".repeat(9).trim();
+  await descriptionInput.fill(body);
+  expect(await descriptionInput.evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(
+    0,
+  );
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: /€500\.00/ })).toBeVisible();
+  expect(await staff.callRoute(hubEntryRoutes.get, { params })).toMatchObject({
+    body,
+    rent: 50_000,
+  });
 });
 
 test("staff create a listing, a partner and a help topic", async ({ server, openApp }) => {

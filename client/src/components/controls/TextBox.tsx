@@ -32,7 +32,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         aria-invalid={hasError}
-        className={`min-w-0 flex-1 px-3 py-3 web:outline-none ${inputProps.multiline ? "max-h-72 min-h-32" : "min-h-12"}`}
+        className={`min-w-0 flex-1 px-3 py-3 web:outline-none ${inputProps.multiline ? "max-h-72 min-h-32 web:[field-sizing:content]" : "min-h-12"}`}
         style={[{ fontFamily: FONT_FAMILIES.regular, fontSize: 16, color: colors.text }, style]}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
