@@ -13,6 +13,7 @@ test.each([
   ["APP_SECRET", "short"],
   ["PUBLIC_URL", "foyer.example.org"],
   ["ADMIN_EMAILS", "president"],
+  ["MAP_CENTER", "45,78"],
   ["MAPBOX_ACCESS_TOKEN", "sk.secret"],
 ])("refuses %s=%s", (name, value) => {
   expect(() => createDevConfig({ [name]: value })).toThrow(`${name} is invalid: set it to`);
@@ -24,11 +25,13 @@ test("normalises values as people type them", () => {
     PUBLIC_URL: "http://localhost:3000/",
     SCHOOL_TIME_ZONE: "europe/paris",
     CURRENCY: "chf",
+    MAP_CENTER: "45,78; 4,87",
   });
   expect(config).toMatchObject({
     ALLOWED_EMAIL_DOMAINS: ["school.example", "etu.school.example"],
     PUBLIC_URL: "http://localhost:3000",
     SCHOOL_TIME_ZONE: "Europe/Paris",
     CURRENCY: "CHF",
+    MAP_CENTER: { lat: 45.78, lng: 4.87 },
   });
 });

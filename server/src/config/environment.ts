@@ -1,4 +1,5 @@
 import { accountEmailSchema } from "@foyer/contract/auth";
+import { parseCoordinates } from "@foyer/contract/coordinates";
 import { emailSchema } from "@foyer/contract/core/fields";
 import * as z from "zod";
 import { StartupError } from "./StartupError.ts";
@@ -27,9 +28,12 @@ const domainSchema = z
 
 const webUrlSchema = z.url({ protocol: /^https?$/ });
 
-const coordinatesSchema = createListSchema(z.string().transform(Number))
-  .pipe(z.tuple([z.number().min(-90).max(90), z.number().min(-180).max(180)]))
-  .transform(([lat, lng]) => ({ lat, lng }));
+const coordinatesSchema = z.string().transform((text, context) => {
+  const result = parseCoordinates(text);
+  if ("coordinates" in result) return result.coordinates;
+  context.addIssue({ code: "custom", message: result.errorCode });
+  return z.NEVER;
+});
 
 /** Each description completes the sentence "set it to …". */
 const environmentSchema = z.object({
