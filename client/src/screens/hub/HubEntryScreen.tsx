@@ -26,7 +26,7 @@ function HubEntryDetails({ entry }: { entry: HubEntry }): ReactElement {
   const rentLabel = useRentLabel(entry);
   return (
     <>
-      {entry.isHidden && <HiddenBanner />}
+      {entry.isHidden && <HiddenBanner message={t("hub.hiddenMessage")} />}
       <Cover
         url={entry.coverUrl}
         seed={entry.id}

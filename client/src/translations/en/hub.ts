@@ -72,6 +72,8 @@ export const hub = {
     joined: "Joined",
     you: "You",
     participants: "On this ride",
+    hiddenMessage:
+      "This ride was reported. Only the board and the people already on it can see it.",
     privacyHint: "Only the people on a ride see each other's e-mail address.",
     writeTo: "Write to {{name}}",
     join: { offer: "Join this ride", request: "Offer to drive" },

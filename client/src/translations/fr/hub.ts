@@ -80,6 +80,8 @@ export const hub: Translation<typeof english> = {
     joined: "Rejoint",
     you: "Vous",
     participants: "Sur ce trajet",
+    hiddenMessage:
+      "Ce trajet a été signalé. Seuls le bureau et les personnes déjà inscrites peuvent le voir.",
     privacyHint: "Seules les personnes d'un même trajet voient leurs adresses e-mail.",
     writeTo: "Écrire à {{name}}",
     join: { offer: "Rejoindre ce trajet", request: "Proposer de conduire" },

@@ -8,6 +8,11 @@ import type { Notification } from "../notifications/notifyUsers.ts";
 const NOTIFICATION_TITLES = {
   cancelled: { isEssential: true, en: "Ride cancelled", fr: "Trajet annulé" },
   changed: { isEssential: true, en: "Your ride has changed", fr: "Votre trajet a changé" },
+  hidden: {
+    isEssential: true,
+    en: "Your ride was hidden by moderation",
+    fr: "Votre trajet a été masqué par la modération",
+  },
   riderJoined: {
     isEssential: false,
     en: "Someone joined your ride",

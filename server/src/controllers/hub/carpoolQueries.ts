@@ -1,7 +1,7 @@
 import { getRiderCapacity } from "@foyer/contract/carpools";
 import type { Carpool, carpoolQuerySchema, carpoolSchema } from "@foyer/contract/carpools";
 import type { Page } from "@foyer/contract/core/pagination";
-import { and, eq, getTableColumns, gt, inArray, isNull, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, inArray, isNull, or, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
@@ -65,6 +65,12 @@ export function hasParticipant(database: Database, userId: string): SQL {
   return inArray(carpools.id, createdIds.unionAll(joinedIds));
 }
 
+/** A hidden ride stays visible to its participants, who may still leave or cancel it. */
+function isVisibleTo(database: Database, user: AuthenticatedUser): SQL | undefined {
+  const isListed = excludeHiddenRows(user, carpools);
+  return isListed && or(isListed, hasParticipant(database, user.id));
+}
+
 export async function listCarpools(
   { database, clock }: AppContext,
   user: AuthenticatedUser,
@@ -80,7 +86,7 @@ export async function listCarpools(
           gt(carpools.departAt, clock.now()),
           kind && eq(carpools.kind, kind),
           isOwn ? hasParticipant(database, user.id) : isNull(carpools.cancelledAt),
-          excludeHiddenRows(user, carpools),
+          isVisibleTo(database, user),
           afterCursor,
         ),
       )
@@ -94,11 +100,14 @@ export async function getCarpool(
   database: Database,
   user: AuthenticatedUser,
   carpoolId: string,
+  { includeHidden = false } = {},
 ): Promise<CarpoolResponse> {
   const rows = await database
     .select(CARPOOL_FIELDS)
     .from(carpools)
     .innerJoin(users, eq(users.id, carpools.driverId))
-    .where(and(eq(carpools.id, carpoolId), excludeHiddenRows(user, carpools)));
+    .where(
+      and(eq(carpools.id, carpoolId), includeHidden ? undefined : isVisibleTo(database, user)),
+    );
   return toCarpoolResponse(user, requireRow(rows));
 }

@@ -1,4 +1,5 @@
 import { carpoolRoutes } from "@foyer/contract/carpools";
+import { reportRoutes } from "@foyer/contract/reports";
 import { addHours } from "date-fns/addHours";
 import { beforeEach, expect, test } from "vitest";
 import type { UserClient } from "../../../../dev/server/apiClient.ts";
@@ -136,6 +137,27 @@ test("omits a hidden ride for students and keeps it for staff", async () => {
   expect(await listCarpools(rider)).toEqual([]);
   await expectApiError(rider.sendRequest(carpoolRoutes.join, { params }), "not_found");
   expect(await listCarpools(await server.signInAs("staff"))).toMatchObject([{ isHidden: true }]);
+});
+
+test("notifies the participants of a hidden ride once and keeps it visible to them", async () => {
+  const params = await createCarpool(author);
+  await rider.callRoute(carpoolRoutes.join, { params });
+  const staff = await server.signInAs("staff");
+  const report = await otherUser.callRoute(reportRoutes.create, {
+    body: { targetType: "carpool", targetId: params.id, reason: "Asks for money up front" },
+  });
+  await staff.callRoute(reportRoutes.review, { params: report, body: { status: "actioned" } });
+  await staff.callRoute(reportRoutes.review, { params: report, body: { status: "actioned" } });
+
+  for (const participant of [author, rider]) {
+    expect(await listMailSubjects(participant)).toEqual(["Your ride was hidden by moderation"]);
+    expect(await listCarpools(participant, { isOwn: true })).toMatchObject([{ isHidden: true }]);
+  }
+  expect(await rider.callRoute(carpoolRoutes.leave, { params })).toMatchObject({
+    riderIds: [],
+    participants: [],
+  });
+  expect(await listCarpools(rider)).toEqual([]);
 });
 
 test("removeUserFromCarpools cancels the user's rides and reopens the ones they joined", async () => {

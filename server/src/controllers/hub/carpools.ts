@@ -43,7 +43,8 @@ function changeCarpool(
     const carpool = await getCarpool(transaction, user, carpoolId);
     if (carpool.departAt <= context.clock.now()) throw new ApiError("carpool_departed");
     await applyChange(transaction, carpool);
-    return getCarpool(transaction, user, carpoolId);
+    // `user` may just have left a hidden ride.
+    return getCarpool(transaction, user, carpoolId, { includeHidden: true });
   });
 }
 

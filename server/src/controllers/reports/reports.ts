@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from "@foyer/contract/core/pagination";
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import type { createReportSchema, ReportStatus, ReportTargetType } from "@foyer/contract/reports";
-import { and, eq, ne, or } from "drizzle-orm";
+import { and, eq, isNotNull, ne, or } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
@@ -13,6 +13,7 @@ import { hubEntries } from "../../models/hubEntries.ts";
 import { posts } from "../../models/posts.ts";
 import { reports } from "../../models/reports.ts";
 import type { ReportRow } from "../../models/reports.ts";
+import { notifyCarpoolHidden } from "../hub/carpoolRemoval.ts";
 
 const AUTO_HIDE_REPORT_COUNT = 3;
 
@@ -52,21 +53,28 @@ async function lockTarget(
 }
 
 async function setTargetHidden(
+  context: AppContext,
   transaction: Database,
   { targetType, targetId }: ReportTarget,
   isHidden: boolean,
 ): Promise<void> {
   const { table } = TARGETS[targetType];
-  await transaction.update(table).set({ isHidden }).where(eq(table.id, targetId));
+  const { rowCount } = await transaction
+    .update(table)
+    .set({ isHidden })
+    .where(and(eq(table.id, targetId), ne(table.isHidden, isHidden)));
+  if (rowCount && isHidden && targetType === "carpool") {
+    await notifyCarpoolHidden(context, transaction, targetId);
+  }
 }
 
 export function createReport(
-  { database, clock }: AppContext,
+  context: AppContext,
   reporterId: string,
   { reason, ...target }: z.output<typeof createReportSchema>,
 ): Promise<ReportRow> {
   const { targetType, targetId } = target;
-  return runTransaction(database, async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     await lockTarget(transaction, target);
     const [report] = await transaction
       .insert(reports)
@@ -75,17 +83,23 @@ export function createReport(
         [TARGETS[targetType].referenceName]: targetId,
         reporterId,
         reason,
-        createdAt: clock.now(),
+        createdAt: context.clock.now(),
       })
       .onConflictDoNothing()
       .returning();
     if (!report) throw new ApiError("already_reported");
 
+    // Without `isNotNull`, one student could hide a target by deleting and recreating their account.
     const openCount = await transaction.$count(
       reports,
-      and(eq(reports.targetId, targetId), eq(reports.status, "open")),
+      and(
+        eq(reports.targetId, targetId),
+        eq(reports.status, "open"),
+        isNotNull(reports.reporterId),
+      ),
     );
-    if (openCount >= AUTO_HIDE_REPORT_COUNT) await setTargetHidden(transaction, target, true);
+    if (openCount >= AUTO_HIDE_REPORT_COUNT)
+      await setTargetHidden(context, transaction, target, true);
     return report;
   });
 }
@@ -116,7 +130,8 @@ export async function reviewReport(
 ): Promise<ReportRow> {
   const report = await getReport(context, reportId);
   await runTransaction(context.database, async (transaction) => {
-    await setTargetHidden(transaction, report, status === "actioned");
+    await lockTarget(transaction, report);
+    await setTargetHidden(context, transaction, report, status === "actioned");
     await transaction
       .update(reports)
       .set({ status })

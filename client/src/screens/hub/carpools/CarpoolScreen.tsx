@@ -30,7 +30,7 @@ function CarpoolDetails({ carpool }: { carpool: Carpool }): ReactElement {
       : formatNumber(seats);
   return (
     <>
-      {carpool.isHidden && <HiddenBanner />}
+      {carpool.isHidden && <HiddenBanner message={t("hub.carpools.hiddenMessage")} />}
       <Card className="gap-3">
         <View>
           <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -7,6 +7,7 @@ export function CarpoolStatusBadge({ carpool }: { carpool: Carpool }): ReactElem
   const { t } = useTranslation();
   const { kind, status, seats, riderIds } = carpool;
   if (status === "cancelled") return <Badge tone="danger" label={t("hub.carpools.cancelled")} />;
+  if (carpool.isHidden) return <Badge tone="warning" label={t("hub.hidden")} />;
   if (status === "full") return <Badge tone="neutral" label={t(`hub.carpools.full.${kind}`)} />;
   if (kind === "request")
     return <Badge tone="warning" label={t("hub.carpools.seatsNeeded", { count: seats })} />;
