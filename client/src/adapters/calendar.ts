@@ -1,11 +1,9 @@
 import { File } from "expo-file-system";
 
 export interface CalendarAdapters {
-  /** Reads a picked file as UTF-8. */
-  readTextFile: (uri: string) => Promise<string>;
+  readFileBytes: (uri: string) => Promise<Uint8Array>;
 }
 
 export const nativeCalendarAdapters: CalendarAdapters = {
-  // On iOS, `File.text` throws on bytes that are not text; those must get "not a calendar".
-  readTextFile: async (uri) => new TextDecoder().decode(await new File(uri).bytes()),
+  readFileBytes: (uri) => new File(uri).bytes(),
 };

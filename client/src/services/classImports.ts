@@ -7,6 +7,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { useAdapters } from "../adapters/useAdapters";
 import { i18n } from "../translations/i18n";
 import { callApi } from "./api";
+import { decodeIcsFile } from "./ics/decoding";
 import { assertIcsFileSize, parseIcsFile } from "./icsImport";
 import type { ParsedIcsFile } from "./icsImport";
 import { useApiMutation, usePagedQuery, useRouteMutation } from "./routeHooks";
@@ -31,14 +32,15 @@ export function useClassImports(): PagedQuery<ClassImport> {
 
 /** Lets the user choose a file, and reads it without saving anything. Null if they choose none. */
 export function usePickTimetable(): UseMutationResult<ImportPreview | null, Error, void> {
-  const { readTextFile } = useAdapters();
+  const { readFileBytes } = useAdapters();
   const { timeZone } = useSchool();
   return useApiMutation(async () => {
     // No type filter: Android often labels a downloaded .ics file as application/octet-stream.
     const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
     if (!asset) return null;
     assertIcsFileSize(asset.size ?? 0);
-    const file = { ...parseIcsFile(await readTextFile(asset.uri), timeZone), fileName: asset.name };
+    const text = decodeIcsFile(await readFileBytes(asset.uri));
+    const file = { ...parseIcsFile(text, timeZone), fileName: asset.name };
     return { file, ...(await callApi(classImportRoutes.preview, { body: file }, UPLOAD_OPTIONS)) };
   });
 }

@@ -1,6 +1,7 @@
 import { MAX_ICS_FILE_MEGABYTES, MAX_IMPORTED_SESSIONS } from "@foyer/contract/classImports";
 import type { ClassImportRequest } from "@foyer/contract/classImports";
 import { listChildren, readCalendars, readText } from "./ics/components";
+import { REPLACEMENT_CHARACTER } from "./ics/decoding";
 import { readEvent } from "./ics/events";
 import type { IcsEvent } from "./ics/events";
 import { IcsImportError } from "./ics/IcsImportError";
@@ -12,8 +13,6 @@ import { MAX_TIME_MS, MIN_TIME_MS } from "./ics/times";
 import { createZoneResolver } from "./ics/zoneResolver";
 
 const MAX_FILE_BYTES = MAX_ICS_FILE_MEGABYTES * 1024 * 1024;
-/** What a UTF-8 decoder writes for bytes of another encoding. */
-const REPLACEMENT_CHARACTER = "\ufffd";
 
 export const SKIP_REASONS = ["allDay", "cancelled", "zeroLength", "unreadable"] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
@@ -43,7 +42,7 @@ export function assertIcsFileSize(byteCount: number): void {
 
 function getSkipReason({ event, startMs, endMs }: Occurrence): SkipReason | null {
   if (event.isCancelled) return "cancelled";
-  if (event.start.isDate) return "allDay";
+  if (event.isAllDay) return "allDay";
   if (endMs === startMs) return "zeroLength";
   return startMs >= MIN_TIME_MS && endMs > startMs && endMs <= MAX_TIME_MS ? null : "unreadable";
 }

@@ -1,5 +1,5 @@
 import type { CalendarAdapters } from "@foyer/client/src/adapters/calendar";
 
 export const browserCalendarAdapters: CalendarAdapters = {
-  readTextFile: async (uri) => (await fetch(uri)).text(),
+  readFileBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 };

@@ -28,6 +28,7 @@ export interface IcsEvent {
   room: string;
   sequence: number;
   isCancelled: boolean;
+  isAllDay: boolean;
   start: IcsTime;
   duration: IcsDuration;
   rules: RecurrenceRule[];
@@ -88,6 +89,8 @@ function parseEvent(component: IcsComponent, zones: ZoneResolver): IcsEvent | nu
     room: readText(component, "location"),
     sequence: Number(readText(component, "sequence")) || 0,
     isCancelled: /^CANCELL?ED$/i.test(readText(component, "status")),
+    // Outlook may write an all-day entry from midnight to midnight, with this flag.
+    isAllDay: start.isDate || /^TRUE$/i.test(readText(component, "x-microsoft-cdo-alldayevent")),
     start,
     duration: end
       ? computeDuration(start, end)

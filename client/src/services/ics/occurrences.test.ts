@@ -125,4 +125,46 @@ describe("overrides", () => {
     );
     expect(listSessions(...events)).toHaveLength(2);
   });
+
+  it("keeps the other sessions of a repeated UID when one has a higher SEQUENCE", () => {
+    const events = [0, 0, 1].map((sequence, index) =>
+      buildClass("Maths", `2027011${index}T080000`, "UID:maths", `SEQUENCE:${sequence}`),
+    );
+    expect(listSessions(...events)).toHaveLength(3);
+  });
+
+  it("keeps only the latest revision of a moved session", () => {
+    expect(
+      listSessions(
+        buildClass("Maths", "20270112T080000", "UID:maths", "SEQUENCE:1"),
+        buildClass("Maths", MONDAY_START, "UID:maths"),
+      ),
+    ).toEqual(["01-12 08:00-09:00 Maths"]);
+  });
+
+  it.each([
+    ["no SUMMARY", ["RECURRENCE-ID:20270118T070000Z"]],
+    [
+      "RECURRENCE-ID at midnight",
+      ["SUMMARY:Maths", "RECURRENCE-ID;TZID=Romance Standard Time:20270118T000000"],
+    ],
+  ])("moves an occurrence whose override has %s", (_trait, lines) => {
+    const override = buildEvent("UID:maths", "DTSTART:20270119T140000", "DURATION:PT1H", ...lines);
+    expect(listSessions(master, override)).toEqual([
+      "01-11 08:00-09:00 Maths",
+      "01-19 14:00-15:00 Maths",
+      "01-25 08:00-09:00 Maths",
+    ]);
+  });
+});
+
+it.each([
+  [["DTSTART:20270215T000000", "DTEND:20270222T000000", "X-MICROSOFT-CDO-ALLDAYEVENT:TRUE"]],
+  [["DTSTART;VALUE=DATE:20270215", "RRULE:FREQ=YEARLY;BYWEEKNO=7;BYDAY=MO"]],
+])("skips %j as all-day and keeps the other entries", (lines) => {
+  const text = buildCalendar(buildEvent(...lines), buildClass("Maths", MONDAY_START));
+  expect(parseIcsFile(text, TIME_ZONE)).toMatchObject({
+    sessionCount: 1,
+    skippedCountsByReason: { allDay: 1 },
+  });
 });

@@ -57,9 +57,10 @@ function* iterateRulePeriods(
       }
     }
   } catch (error) {
-    throw error instanceof IcsImportError
-      ? error
-      : new IcsImportError("unsupported_rule", event.title);
+    if (error instanceof IcsImportError) throw error;
+    // An entry that is left out anyway is no reason to refuse the file.
+    if (event.isAllDay || event.isCancelled) return;
+    throw new IcsImportError("unsupported_rule", event.title);
   }
 }
 

@@ -1,5 +1,6 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type { IcsEvent } from "./events";
-import { toEpochMs } from "./times";
+import { convertToZone, toEpochMs } from "./times";
 import type { IcsTime } from "./times";
 
 export type IcsOverride = IcsEvent & { recurrenceId: IcsTime };
@@ -24,20 +25,40 @@ function selectLatestRevisions<Event extends IcsEvent>(
   return [...new Map(revisions.map((event) => [getKey(event), event])).values()];
 }
 
+/** Drops the superseded revisions, unless the UID names several sessions that are revised apart. */
+function selectMasters(events: IcsEvent[]): IcsEvent[] {
+  const masters = selectLatestRevisions(
+    events,
+    (event) => `${toEpochMs(event.start)} ${event.title}`,
+  );
+  const isUidShared = new Set(masters.map((event) => event.sequence)).size < masters.length;
+  return isUidShared ? masters : selectLatestRevisions(masters, (event) => event.uid);
+}
+
+function isMidnight({ wallClockMs }: IcsTime): boolean {
+  return wallClockMs % millisecondsInDay === 0;
+}
+
+/** Outlook may omit the unchanged text of an override, and name its occurrence by midnight. */
+function completeOverride(override: IcsOverride, master?: IcsEvent): IcsOverride {
+  if (!master) return override;
+  const localId = convertToZone(override.recurrenceId, master.start.getOffset);
+  const isDate = isMidnight(localId) && !isMidnight(master.start);
+  return {
+    ...override,
+    ...(override.title === "" && { title: master.title, room: override.room || master.room }),
+    ...(isDate && { recurrenceId: { ...localId, isDate } }),
+  };
+}
+
 function createSeries(events: IcsEvent[]): IcsSeries {
-  const masters = events.filter((event) => !isOverride(event));
-  const maxSequence = masters.reduce(
-    (maximum, event) => Math.max(maximum, event.sequence),
-    -Infinity,
+  const masters = selectMasters(events.filter((event) => !isOverride(event)));
+  const overrides = selectLatestRevisions(events.filter(isOverride), (event) =>
+    toEpochMs(event.recurrenceId),
   );
   return {
-    masters: selectLatestRevisions(
-      masters.filter((event) => event.sequence === maxSequence),
-      (event) => `${toEpochMs(event.start)} ${event.title}`,
-    ),
-    overrides: selectLatestRevisions(events.filter(isOverride), (event) =>
-      toEpochMs(event.recurrenceId),
-    ),
+    masters,
+    overrides: overrides.map((override) => completeOverride(override, masters[0])),
   };
 }
 
