@@ -1,16 +1,9 @@
 import { ApiError } from "@foyer/contract/errors/ApiError";
-import { Piscina } from "piscina";
 import { Tinypool } from "tinypool";
 import { WORKER_FILE } from "../paths.ts";
 import type { TaskInput, TaskName, TaskOutcome, TaskResult } from "../worker.ts";
 
-const POOL_OPTIONS = {
-  filename: WORKER_FILE,
-  name: "runTask",
-  minThreads: 0,
-  idleTimeout: 15_000,
-  execArgv: [],
-};
+const IDLE_TIMEOUT_MS = 15_000;
 /** Ends a worker that a malformed file keeps busy. */
 const TASK_TIMEOUT_MS = 180_000;
 
@@ -20,19 +13,30 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-export function createWorkerPool(): WorkerPool {
-  // Processes, because glibc keeps the memory that libvips frees even after a thread has exited,
-  // and because a decoder that crashes on an upload must not end the server.
-  const filePool = new Tinypool({
-    ...POOL_OPTIONS,
-    maxThreads: 2,
+/**
+ * Processes, because glibc keeps the memory that libvips frees even after a thread has exited,
+ * and because a decoder that crashes on an upload must not end the server.
+ */
+function createProcessPool(maxProcessCount: number): Tinypool {
+  const pool = new Tinypool({
+    filename: WORKER_FILE,
+    name: "runTask",
     runtime: "child_process",
     serialization: "advanced",
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: maxProcessCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
   });
   // Emitted when an idle process is killed. The next task starts another.
-  filePool.on("error", () => {});
+  pool.on("error", () => {});
+  return pool;
+}
+
+export function createWorkerPool(): WorkerPool {
+  const filePool = createProcessPool(2);
   // Separate, so that a pass never waits behind a large upload.
-  const passPool = new Piscina({ ...POOL_OPTIONS, maxThreads: 1, recordTiming: false });
+  const passPool = createProcessPool(1);
 
   return {
     async runTask<Name extends TaskName>(
