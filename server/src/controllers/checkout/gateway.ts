@@ -1,6 +1,7 @@
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import type { PaymentGateway } from "../../adapters/paymentGateway.ts";
 import type { AppContext } from "../../context.ts";
+import { enforceTimeout } from "../timeout.ts";
 
 const GATEWAY_TIMEOUT_MS = 8000;
 
@@ -18,19 +19,10 @@ export async function callGateway<Result>(
   operation: (gateway: PaymentGateway) => Promise<Result>,
 ): Promise<Result> {
   const gateway = requireGateway(context);
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new Error(`gateway call timed out after ${GATEWAY_TIMEOUT_MS} ms`)),
-      GATEWAY_TIMEOUT_MS,
-    );
-  });
   try {
-    return await Promise.race([operation(gateway), timeout]);
+    return await enforceTimeout(operation(gateway), GATEWAY_TIMEOUT_MS, "gateway call");
   } catch (error) {
     context.logger.warn({ err: error }, "gateway call failed");
     throw Object.assign(new ApiError("gateway_unavailable"), { cause: error });
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -2,12 +2,13 @@ import { authRoutes } from "@foyer/contract/auth";
 import { notificationRoutes } from "@foyer/contract/notifications";
 import { postRoutes } from "@foyer/contract/posts";
 import { sql } from "drizzle-orm";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { expectApiError, setUpTestServer } from "../../../../test/support/apiTest.ts";
 import { MAX_TOKENS_PER_SEND } from "../../adapters/pushSender.ts";
 import { pushTokens } from "../../models/pushTokens.ts";
 import { notifyUsers } from "./notifyUsers.ts";
 import type { Notification } from "./notifyUsers.ts";
+import { sendPushBatch } from "./pushes.ts";
 
 const server = setUpTestServer();
 const CONTENT = { en: { title: "Ready", body: "Come by" }, fr: { title: "Prête", body: "Passez" } };
@@ -112,6 +113,20 @@ test("a failing sender does not fail the request, and the push is retried", asyn
     .poll(() => server.pushSender.messages, { timeout: 20_000 })
     .toMatchObject([{ tokens: ["device"], topic: "announcements" }]);
   server.pushSender.messages.length = 0;
+});
+
+test("the job fails with a timeout when the sender never settles", async () => {
+  const user = await createUserWithDevice("device");
+  onTestFinished(() => void vi.useRealTimers());
+  function send() {
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    queueMicrotask(() => vi.advanceTimersByTime(15_000));
+    return new Promise<void>(() => {});
+  }
+  const batch = { topic: "orders", language: "en", userIds: [user.id], ...CONTENT.en } as const;
+  await expect(sendPushBatch({ ...server.context, pushSender: { send } }, batch)).rejects.toThrow(
+    "PushSender.send timed out",
+  );
 });
 
 test("a broadcast reaches every device once, in bounded batches", async () => {

@@ -10,8 +10,11 @@ import { enqueueJobs } from "../../jobs/queue.ts";
 import { pushTokens } from "../../models/pushTokens.ts";
 import { sessions } from "../../models/sessions.ts";
 import { users } from "../../models/users.ts";
+import { enforceTimeout } from "../timeout.ts";
 
 const USERS_PER_JOB = 500;
+/** A sender that never settles would otherwise hold the job workers that mail and refunds share. */
+const SEND_TIMEOUT_MS = 15_000;
 
 // APNs and FCM refuse a payload over 4 KB.
 const MAX_TITLE_LENGTH = 120;
@@ -82,7 +85,11 @@ export async function sendPushBatch(
     );
   const tokens = devices.map(({ token }) => token);
   for (const batch of splitIntoBatches(tokens, MAX_TOKENS_PER_SEND)) {
-    await pushSender.send(batch, topic, title, body);
+    await enforceTimeout(
+      pushSender.send(batch, topic, title, body),
+      SEND_TIMEOUT_MS,
+      "PushSender.send",
+    );
   }
 }
 
