@@ -12,6 +12,8 @@ import { useSessionToken } from "./sessionToken";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 60_000;
+/** What a reverse proxy answers for a stopped API, and a network that requires a login. */
+const UNREACHABLE_STATUSES = [502, 503, 504, 511];
 
 /** A route's request parts. `query` may be left out when none of its keys is required. */
 export type ApiRequest<Route extends RouteDefinition> =
@@ -85,20 +87,21 @@ function reportUnreachableServer(): RequestError {
   return createTransportError("offline");
 }
 
-function throwTransportError(error: unknown): never {
+/** `deadlineMs` is on the `performance` clock. Android reports a timeout as a network error. */
+function throwTransportError(error: unknown, deadlineMs: number): never {
   if (isCancel(error)) throw createTransportError("cancelled");
   if (!isAxiosError(error)) throw error;
-  if (error.code === AxiosError.ETIMEDOUT) throw createTransportError("timeout");
-  throw reportUnreachableServer();
+  const hasTimedOut = error.code === AxiosError.ETIMEDOUT || performance.now() >= deadlineMs;
+  throw hasTimedOut ? createTransportError("timeout") : reportUnreachableServer();
 }
 
-/** Updates the clock and the connectivity. A reverse proxy answers 502 to 504 for a stopped API. */
-function recordResponse({ status, headers }: AxiosResponse): void {
+/** Updates the clock and the connectivity. A success without the header is a captive portal's. */
+function recordResponse({ status, headers }: AxiosResponse, sentAtMs: number): void {
   const serverTimeMs = Number(headers[SERVER_TIME_HEADER]);
   if (serverTimeMs) {
-    recordServerTime(serverTimeMs);
+    recordServerTime(serverTimeMs, sentAtMs);
     onlineManager.setOnline(true);
-  } else if (status >= 502 && status <= 504) {
+  } else if (status < 400 || UNREACHABLE_STATUSES.includes(status)) {
     throw reportUnreachableServer();
   }
 }
@@ -111,6 +114,9 @@ export async function sendRequest(
 ): Promise<unknown> {
   const token = useSessionToken.getState();
   const isFile = route.responseContentType !== undefined;
+  const timeout = timeoutMs ?? (isFile ? FILE_TIMEOUT_MS : DEFAULT_TIMEOUT_MS);
+  const deadlineMs = performance.now() + timeout;
+  const sentAtMs = Date.now();
   const response = await httpClient
     .request<string | ArrayBuffer>({
       method: route.method,
@@ -121,11 +127,11 @@ export async function sendRequest(
         "Content-Type": request.body !== undefined && "application/json",
       },
       responseType: isFile ? "arraybuffer" : "text",
-      timeout: timeoutMs ?? (isFile ? FILE_TIMEOUT_MS : DEFAULT_TIMEOUT_MS),
+      timeout,
       signal,
     })
-    .catch(throwTransportError);
-  recordResponse(response);
+    .catch((error: unknown) => throwTransportError(error, deadlineMs));
+  recordResponse(response, sentAtMs);
   // The response of an ended session must not reach the next user's cache.
   if (token && token !== useSessionToken.getState()) throw createTransportError("cancelled");
 
