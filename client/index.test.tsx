@@ -1,4 +1,5 @@
 import "@rnmapbox/maps/setup-jest";
+import { SERVER_TIME_HEADER } from "@foyer/contract/system";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios from "axios";
@@ -52,6 +53,15 @@ const RESPONSES = {
   "/card": { membership: null },
 };
 
+const requests = [];
+// The API client copies the default adapter when it is imported.
+axios.defaults.adapter = async (config) => {
+  const path = config.url.replace(SERVER_URL, "").split("?")[0];
+  requests.push({ path, body: config.data, authorization: config.headers.Authorization });
+  const data = JSON.stringify(RESPONSES[path] ?? { items: [], nextCursor: null });
+  return { status: 200, headers: { [SERVER_TIME_HEADER]: Date.now() }, data, config };
+};
+
 process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
 jest.requireActual("./index");
 const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
@@ -59,13 +69,6 @@ const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
 test("the production entry signs in, opens a tapped push, shows each tab and signs out", async () => {
   jest.useFakeTimers();
   const consoleError = jest.spyOn(console, "error");
-  const requests = [];
-  axios.defaults.adapter = async (config) => {
-    const path = config.url.replace(SERVER_URL, "").split("?")[0];
-    requests.push({ path, body: config.data, authorization: config.headers.Authorization });
-    const data = JSON.stringify(RESPONSES[path] ?? { items: [], nextCursor: null });
-    return { status: 200, headers: {}, data, config };
-  };
   render(<Root />);
 
   fireEvent.changeText(

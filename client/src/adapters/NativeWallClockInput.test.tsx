@@ -5,11 +5,6 @@ import { OverlayProvider } from "../components/overlays/OverlayProvider";
 import { SchoolContext } from "../services/school";
 import { NativeWallClockInput } from "./NativeWallClockInput";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: "DateTimePicker",
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock("@expo/vector-icons/MaterialIcons", () => "MaterialIcons");
 
 const isAndroid = Platform.OS === "android";
