@@ -74,7 +74,7 @@ test("publishes an article whose image outlives its signed URL", async ({ server
   await expectLoadedImage(reader.page);
 });
 
-test("keeps an episode's draft through refused, cancelled and failed uploads", async ({
+test("keeps an episode's draft through refused, cancelled and failed uploads and a restart", async ({
   server,
   openApp,
 }) => {
@@ -95,10 +95,29 @@ test("keeps an episode's draft through refused, cancelled and failed uploads", a
   await chooseFile(chooseButton, "Gala_night.wav", audio);
   await getButton(page, "Retry").click();
   await expect(page.getByText(/^1:15 · /)).toBeVisible();
+  await chooseFile(
+    getButton(page, "Add a picture"),
+    "cover.jpg",
+    await drawLandscapeImage(20),
+    "image/jpeg",
+  );
+  await expectLoadedImage(page);
+
+  await page.reload();
+  await expect(page.getByText("Gala_night.wav")).toBeVisible();
+  await expectLoadedImage(page);
   await expect(getInput(page, "Title")).toHaveValue("Gala night");
   await expectAccessible(page);
   await getButton(page, "Publish").click();
   await expect(getButton(page, /Gala night.*Podcast/)).toBeVisible();
+
+  await getButton(page, "New publication").click();
+  await expect(getInput(page, "Title")).toHaveValue("");
+  await getInput(page, "Title").fill("Second draft");
+  await getButton(page, "Discard the draft").click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Discard the draft" }).click();
+  await getButton(page, "New publication").click();
+  await expect(getInput(page, "Title")).toHaveValue("");
 
   const listener = await openApp({ user: "student", path: "/media?type=podcast" });
   await getButton(listener.page, /^Gala night/).click();

@@ -34,7 +34,7 @@ export function ImageField<Values extends FieldValues>({
 }: ImageFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { value, setValue, error } = useField<Values, string>(form, name);
-  const upload = useImageUpload(form.trackUpload, (image) => setValue(image.id));
+  const upload = useImageUpload(form, (image) => setValue(image.id));
   const hasImage = value === undefined ? Boolean(initialUrl) : value !== null;
   const url = (value && upload.previewUrls[value]) || initialUrl;
   const className = SHAPE_CLASS_NAMES[shape];

@@ -9,15 +9,11 @@ import { FieldFrame } from "./FieldFrame";
 import { useField } from "./useField";
 import type { FieldProps } from "./useField";
 import { useImageUpload } from "./useImageUpload";
-import type { UploadedImage } from "./useImageUpload";
 
 const TILE_CLASS_NAME = "h-28 w-28 rounded-card";
 
 interface ImageListFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   maxCount: number;
-  /** Preview URL per file id, for the ids in the default value. */
-  initialUrls?: Record<string, string>;
-  onUpload?: (image: UploadedImage) => void;
 }
 
 /** Holds the ids of at most `maxCount` uploaded images. */
@@ -27,16 +23,13 @@ export function ImageListField<Values extends FieldValues>({
   label,
   hint,
   maxCount,
-  initialUrls,
-  onUpload,
 }: ImageListFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { value, setValue, error } = useField<Values, string[]>(form, name);
   const fileIds = value ?? [];
-  const upload = useImageUpload(form.trackUpload, (image) => {
+  const upload = useImageUpload(form, (image) => {
     // `fileIds` dates from before the batch, so the current value is read from the form.
     const currentIds: string[] = form.getValues(name) ?? [];
-    onUpload?.(image);
     setValue([...currentIds, image.id]);
   });
 
@@ -46,7 +39,7 @@ export function ImageListField<Values extends FieldValues>({
         {fileIds.map((fileId) => (
           <Cover
             key={fileId}
-            url={upload.previewUrls[fileId] ?? initialUrls?.[fileId]}
+            url={upload.previewUrls[fileId]}
             seed={fileId}
             icon="image"
             className={`items-end ${TILE_CLASS_NAME}`}

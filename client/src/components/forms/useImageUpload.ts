@@ -4,11 +4,14 @@ import {
 } from "expo-image-picker";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { getFormDraft, saveFormDraft } from "../../services/formDrafts";
 import { getErrorMessage, hasErrorCode } from "../../services/requestError";
 import { useUpload } from "../../services/uploads";
 import type { Upload } from "../../services/uploads";
+import type { SchemaForm } from "./useSchemaForm";
 
-export interface UploadedImage {
+interface UploadedImage {
   id: string;
   url: string;
 }
@@ -16,25 +19,30 @@ export interface UploadedImage {
 export interface ImageUpload extends Omit<Upload, "uploadFile"> {
   /** Opens the photo library and uploads at most `maxCount` images, in the order chosen. */
   pickImages: (maxCount: number) => Promise<void>;
-  /** Preview URL per file id, for the images uploaded here. */
+  /** Preview URL per file id, for the images uploaded here or stored with the form's draft. */
   previewUrls: Record<string, string>;
   uploadError: string | undefined;
 }
 
-export function useImageUpload(
-  trackUpload: (upload: Promise<void>) => Promise<void>,
+export function useImageUpload<Values extends FieldValues>(
+  { trackUpload, draftName }: SchemaForm<Values>,
   onUpload: (image: UploadedImage) => void,
 ): ImageUpload {
   const { uploadFile, ...upload } = useUpload();
-  const [previewUrls, setPreviewUrls] = useState<Record<string, string>>({});
+  const [previewUrls, setPreviewUrls] = useState(getFormDraft(draftName).imageUrls ?? {});
   const [uploadError, setUploadError] = useState<string>();
+
+  function addImage({ id, url }: UploadedImage): void {
+    setPreviewUrls((urls) => ({ ...urls, [id]: url }));
+    saveFormDraft(draftName, { imageUrls: { ...getFormDraft(draftName).imageUrls, [id]: url } });
+    onUpload({ id, url });
+  }
 
   async function uploadAssets(assets: ImagePickerAsset[]): Promise<void> {
     for (const { uri, fileName, mimeType } of assets) {
       try {
         const { id, url, thumbnailUrl } = await uploadFile({ uri, name: fileName, mimeType });
-        setPreviewUrls((urls) => ({ ...urls, [id]: thumbnailUrl ?? url }));
-        onUpload({ id, url: thumbnailUrl ?? url });
+        addImage({ id, url: thumbnailUrl ?? url });
       } catch (error) {
         if (hasErrorCode(error, "cancelled")) return;
         setUploadError(getErrorMessage(error));

@@ -5,6 +5,8 @@ import { useForm } from "react-hook-form";
 import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
+import { deleteFormDraft, getFormDraft, saveFormDraft } from "../../services/formDrafts";
+import type { DraftName } from "../../services/formDrafts";
 import { getErrorMessage, RequestError } from "../../services/requestError";
 import { useLanguage } from "../../translations/i18n";
 import { findFieldName, flattenErrors } from "./formErrors";
@@ -20,6 +22,8 @@ interface SchemaFormOptions<Values extends FieldValues, Result> {
   onSuccess?: (result: Result, values: NoInfer<Values>) => unknown;
   /** Whether leaving with unsaved changes asks first. */
   isGuarded?: boolean;
+  /** Stores every change on the device until the form is submitted, and starts from what is stored. */
+  draftName?: DraftName;
 }
 
 export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -34,6 +38,7 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
   clearForm: () => void;
   /** Names of the mounted fields, maintained by `useField`. */
   fieldNames: Set<string>;
+  draftName: DraftName | undefined;
 }
 
 export function useSchemaForm<Values extends FieldValues, Result>({
@@ -42,11 +47,12 @@ export function useSchemaForm<Values extends FieldValues, Result>({
   onSubmit,
   onSuccess,
   isGuarded = true,
+  draftName,
 }: SchemaFormOptions<Values, Result>): SchemaForm<Values> {
   const { t } = useTranslation();
   const language = useLanguage();
   const form = useForm<Values>({
-    defaultValues,
+    defaultValues: { ...defaultValues, ...getFormDraft(draftName).values },
     resolver: zodResolver(schema, { error: createErrorMap(language) }, { raw: true }),
   });
   const { isDirty, errors } = form.formState;
@@ -55,12 +61,24 @@ export function useSchemaForm<Values extends FieldValues, Result>({
   const [uploadCount, setUploadCount] = useState(0);
   const isSubmittingRef = useRef(false);
   const isSavedRef = useRef(false);
-  const hasChanges = isDirty || uploadCount > 0;
+  const hasChanges = (isDirty && !draftName) || uploadCount > 0;
   const confirmDiscard = useDiscardGuard(isGuarded && hasChanges, isSavedRef);
 
   useEffect(() => {
     isSavedRef.current = false;
   }, [hasChanges]);
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (!draftName) return;
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        // A field array reports its values again after the reset that follows a submission.
+        if (!isSavedRef.current) saveFormDraft(draftName, { values });
+      },
+    });
+  }, [draftName, subscribe]);
 
   function showFailure(error: unknown): void {
     const fieldMessages = Object.entries((error instanceof RequestError && error.fields) || {});
@@ -75,6 +93,7 @@ export function useSchemaForm<Values extends FieldValues, Result>({
   async function saveValues(values: Values): Promise<void> {
     const result = await onSubmit(values);
     isSavedRef.current = true;
+    if (draftName) deleteFormDraft(draftName);
     form.reset(values);
     await onSuccess?.(result, values);
   }
@@ -114,5 +133,6 @@ export function useSchemaForm<Values extends FieldValues, Result>({
     confirmDiscard,
     clearForm,
     fieldNames,
+    draftName,
   };
 }

@@ -3,9 +3,9 @@ import type { PostKind } from "@foyer/contract/posts";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../../components/buttons/IconButton";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { ChoiceField } from "../../components/forms/ChoiceField";
+import { DiscardDraftButton } from "../../components/forms/DiscardDraftButton";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { ImageListField } from "../../components/forms/ImageListField";
 import { SwitchField } from "../../components/forms/SwitchField";
@@ -14,18 +14,15 @@ import { useOverlays } from "../../components/overlays/useOverlays";
 import { useCurrentUser, useHasRole } from "../../providers/session";
 import type { ScreenProps } from "../../routes/navigation";
 import { useAssociations } from "../../services/associations";
-import { addDraftImage, clearPostDraft, usePostDraft } from "../../services/postDraft";
 import { PollFields } from "./PollFields";
 import { useComposerForm } from "./useComposerForm";
 
 export function ComposerScreen({ navigation }: ScreenProps<"Composer">): ReactElement {
   const { t } = useTranslation();
-  const { showToast, requestConfirmation } = useOverlays();
+  const { showToast } = useOverlays();
   const user = useCurrentUser();
   const isStaff = useHasRole("staff");
   const { data: associations = [] } = useAssociations();
-  const imageUrls = usePostDraft((draft) => draft.imageUrls);
-  const hasDraft = usePostDraft((draft) => draft.values !== null);
   const form = useComposerForm(isStaff ? null : (user.associationIds[0] ?? null), () => {
     showToast(t("feed.composer.published"));
     navigation.goBack();
@@ -38,32 +35,13 @@ export function ComposerScreen({ navigation }: ScreenProps<"Composer">): ReactEl
     .map(({ id, name }) => ({ value: id, label: name }));
   const ownNameOptions = isStaff ? [{ value: null, label: user.displayName }] : [];
 
-  async function discardDraft(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("feed.composer.discardTitle"),
-      confirmLabel: t("feed.composer.discard"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    clearPostDraft();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       form={form}
       header="close"
       title={t("feed.composer.title")}
       submitLabel={t("feed.composer.publish")}
-      actions={
-        hasDraft && (
-          <IconButton
-            icon="delete-outline"
-            label={t("feed.composer.discard")}
-            onPress={discardDraft}
-          />
-        )
-      }
+      actions={<DiscardDraftButton draftName="post" />}
     >
       <SegmentedControl
         options={kinds.map((value) => ({ value, label: t(`feed.composer.kinds.${value}`) }))}
@@ -83,8 +61,6 @@ export function ComposerScreen({ navigation }: ScreenProps<"Composer">): ReactEl
         name="imageFileIds"
         label={t("feed.composer.pictures")}
         maxCount={MAX_POST_IMAGES}
-        initialUrls={imageUrls}
-        onUpload={addDraftImage}
       />
       {associationOptions.length > 0 && (
         <ChoiceField

@@ -1,11 +1,9 @@
 import { createPostSchema, MIN_POLL_OPTIONS } from "@foyer/contract/posts";
 import { addDays } from "date-fns/addDays";
 import { roundToNearestHours } from "date-fns/roundToNearestHours";
-import { useEffect, useState } from "react";
 import * as z from "zod";
 import { useSchemaForm } from "../../components/forms/useSchemaForm";
 import type { SchemaForm } from "../../components/forms/useSchemaForm";
-import { clearPostDraft, usePostDraft } from "../../services/postDraft";
 import { useCreatePost } from "../../services/posts";
 import type { PostInput } from "../../services/posts";
 import { getServerTime } from "../../services/serverClock";
@@ -33,34 +31,16 @@ function createEmptyPost(associationId: string | null): PostInput {
   };
 }
 
-/** A post form that starts from the stored draft and saves every change to it. */
 export function useComposerForm(
   defaultAssociationId: string | null,
   onPublished: () => void,
 ): SchemaForm<PostInput> {
   const createPost = useCreatePost();
-  const [defaultValues] = useState(
-    () => usePostDraft.getState().values ?? createEmptyPost(defaultAssociationId),
-  );
-  const form = useSchemaForm({
+  return useSchemaForm({
     schema: composerSchema,
-    defaultValues,
-    isGuarded: false,
+    defaultValues: createEmptyPost(defaultAssociationId),
+    draftName: "post",
     onSubmit: (values) => createPost.mutateAsync(omitUnusedFields(values)),
-    onSuccess() {
-      clearPostDraft();
-      onPublished();
-    },
+    onSuccess: onPublished,
   });
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => usePostDraft.setState({ values }),
-      }),
-    [subscribe],
-  );
-  return form;
 }

@@ -1,5 +1,4 @@
 import { MAX_FILE_MEGABYTES } from "@foyer/contract/files";
-import type { MediaItem } from "@foyer/contract/mediaItems";
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,28 +12,28 @@ import { Cover } from "../../components/graphics/Cover";
 import { ListGroup } from "../../components/lists/ListGroup";
 import { ListRow } from "../../components/lists/ListRow";
 import { useFormatters } from "../../formatting/useFormatters";
+import { getFormDraft, saveFormDraft } from "../../services/formDrafts";
+import type { DocumentDetails } from "../../services/formDrafts";
 import type { MediaItemInput } from "../../services/mediaConsole/items";
 import { useDocumentUpload } from "../../services/mediaConsole/useDocumentUpload";
 import type { DocumentKind } from "../../services/mediaConsole/useDocumentUpload";
 import { UploadProgress } from "./UploadProgress";
 
-type FileDetails = Partial<
-  Pick<MediaItem, "coverUrl" | "durationSec" | "pageCount" | "fileSize"> & { fileName: string }
->;
-
 interface MediaFileFieldProps {
   form: SchemaForm<MediaItemInput>;
   kind: DocumentKind;
-  savedFile?: FileDetails;
+  savedFile?: DocumentDetails;
 }
 
 export function MediaFileField({ form, kind, savedFile = {} }: MediaFileFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatCountdown, formatFileSize } = useFormatters();
   const { value: fileId, setValue, error } = useField<MediaItemInput, string>(form, "fileId");
-  const [details, setDetails] = useState(savedFile);
+  const [details, setDetails] = useState(getFormDraft(form.draftName).document ?? savedFile);
   const upload = useDocumentUpload(kind, form.trackUpload, (file, fileName) => {
-    setDetails({ ...file, fileName, fileSize: file.size, coverUrl: file.thumbnailUrl });
+    const document = { ...file, fileName, fileSize: file.size, coverUrl: file.thumbnailUrl };
+    setDetails(document);
+    saveFormDraft(form.draftName, { document });
     setValue(file.id);
     if (form.getValues("title").trim()) return;
     const title = file.title ?? fileName.replace(/\.\w+$/, "").replaceAll("_", " ");

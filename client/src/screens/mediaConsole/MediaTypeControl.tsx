@@ -32,11 +32,13 @@ export function MediaTypeControl({ form, type }: MediaTypeControlProps): ReactEl
 
   async function changeType(nextType: MediaType): Promise<void> {
     if (nextType === type || !(await confirmSourceRemoval())) return;
-    // Choosing a type in an untouched form is not an unsaved change.
-    form.reset(
-      { ...form.getValues(), type: nextType, fileId: null, videoUrl: "", durationSec: null },
-      { keepDefaultValues: form.formState.isDirty },
-    );
+    form.reset({
+      ...form.getValues(),
+      type: nextType,
+      fileId: null,
+      videoUrl: "",
+      durationSec: null,
+    });
   }
 
   return (

@@ -54,7 +54,7 @@ export function useMarkdownEditor(form: SchemaForm<MediaItemInput>): MarkdownEdi
     selectionRef.current = selection;
   }
 
-  const imageUpload = useImageUpload(form.trackUpload, ({ url }) => {
+  const imageUpload = useImageUpload(form, ({ url }) => {
     writeState(insertImageAlias(readState(), imageUrls.length + 1), [...imageUrls, url]);
   });
 

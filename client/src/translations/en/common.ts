@@ -38,6 +38,8 @@ export const common = {
     discardTitle: "Discard your changes?",
     discardMessage: "What you entered has not been saved.",
     discard: "Discard",
+    discardDraft: "Discard the draft",
+    discardDraftTitle: "Discard this draft?",
     keepEditing: "Keep editing",
     choose: "Choose",
     chooseDate: "Choose a date",

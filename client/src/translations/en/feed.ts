@@ -37,8 +37,6 @@ export const feed = {
     removeOption: "Remove option {{position}}",
     closesAt: "Closes",
     announcementHint: "Every student is notified.",
-    discard: "Discard the draft",
-    discardTitle: "Discard this draft?",
   },
   report: {
     action: "Report",
