@@ -1,3 +1,4 @@
+import { accountRoutes } from "@foyer/contract/account";
 import { postRoutes } from "@foyer/contract/posts";
 import { reportRoutes } from "@foyer/contract/reports";
 import { addDays } from "date-fns/addDays";
@@ -59,6 +60,16 @@ test("repeated reports by one user count once", async () => {
   await sendReport(second, targetId);
   await expectApiError(sendReport(first, targetId), "already_reported");
   expect(await isListed(first, targetId)).toBe(true);
+});
+
+test("reports from the deleted accounts of one address do not hide a post", async () => {
+  const { staff, targetId } = await createPost();
+  for (let index = 0; index < 3; index++) {
+    const reporter = await server.createUser("student", { email: "reporter@school.example" });
+    expect((await sendReport(reporter, targetId)).statusCode).toBe(200);
+    await reporter.callRoute(accountRoutes.delete, { body: { confirmation: "DELETE" } });
+  }
+  expect(await isListed(staff, targetId)).toBe(true);
 });
 
 test("the same users cannot hide a restored post again", async () => {
