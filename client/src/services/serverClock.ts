@@ -6,10 +6,16 @@ const MAX_DRIFT_MS = 1000;
 
 const useClockOffsetMs = create<number>(() => 0);
 
-export function recordServerTime(serverTimeMs: number): void {
-  const offsetMs = serverTimeMs - Date.now();
-  if (Math.abs(offsetMs - useClockOffsetMs.getState()) > MAX_DRIFT_MS) {
-    useClockOffsetMs.setState(offsetMs);
+/**
+ * The server read its clock between `sentAtMs` and now. An offset that agrees with that is kept, so
+ * that a slow response does not set the clock back just as sales open.
+ */
+export function recordServerTime(serverTimeMs: number, sentAtMs: number): void {
+  const minOffsetMs = serverTimeMs - Date.now();
+  const maxOffsetMs = serverTimeMs - sentAtMs;
+  const offsetMs = useClockOffsetMs.getState();
+  if (offsetMs < minOffsetMs - MAX_DRIFT_MS || offsetMs > maxOffsetMs + MAX_DRIFT_MS) {
+    useClockOffsetMs.setState(minOffsetMs);
   }
 }
 
