@@ -1,14 +1,18 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
 import { postRoutes } from "@foyer/contract/posts";
 import { profileRoutes } from "@foyer/contract/profile";
-import { beforeEach, expect, test, vi } from "vitest";
+import { onlineManager } from "@tanstack/react-query";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { setUpTestServer } from "../../../test/support/apiTest.ts";
 import { findFreePort } from "../../../test/support/ports.ts";
 
 const storedRows = vi.hoisted(() => new Map<string, string>());
+const readStoredRow = vi.hoisted(() => vi.fn(async (key: string) => storedRows.get(key) ?? null));
 vi.mock("@react-native-async-storage/async-storage", () => ({
   default: {
     getAllKeys: async () => [...storedRows.keys()],
-    getItem: async (key: string) => storedRows.get(key) ?? null,
+    getItem: readStoredRow,
     setItem: async (key: string, value: string) => void storedRows.set(key, value),
     removeItem: async (key: string) => void storedRows.delete(key),
   },
@@ -61,6 +65,34 @@ test("restores opted-in queries and stores after a failed refetch and a restart"
   expect(restartedApp.getRouteData(postRoutes.list, {})).toBeUndefined();
   expect(restartedApp.draftStore.getState()).toEqual({ text: "Hello" });
   expect(storedRows.size).toBe(2);
+});
+
+test.each([
+  [200, '{"captive":true}'],
+  [200, "<html>Log in</html>"],
+  [511, "<html>Log in</html>"],
+])("treats a captive portal's %i %s as offline and keeps the row", async (status, body) => {
+  const portal = createServer((_request, response) => response.writeHead(status).end(body));
+  await once(portal.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void portal.close());
+  const { token, email } = await server.createUser();
+  const app = await launchApp(token);
+  await app.fetchRouteData(profileRoutes.get, {}, PERMANENT);
+
+  app.setServerUrl(`http://127.0.0.1:${portal.address().port}`);
+  await expect(app.fetchRouteData(profileRoutes.get, {}, PERMANENT)).rejects.toMatchObject({
+    code: "offline",
+  });
+  expect(onlineManager.isOnline()).toBe(false);
+  expect((await launchApp(token)).getRouteData(profileRoutes.get, {})).toMatchObject({ email });
+});
+
+test("restores a row whose read failed at the previous start", async () => {
+  const { token, email } = await server.createUser();
+  await (await launchApp(token)).fetchRouteData(profileRoutes.get, {}, PERMANENT);
+  readStoredRow.mockRejectedValueOnce(new Error("database is locked"));
+  await launchApp(token);
+  expect((await launchApp(token)).getRouteData(profileRoutes.get, {})).toMatchObject({ email });
 });
 
 test("evicts the oldest recent rows and never a permanent one", async () => {

@@ -81,10 +81,12 @@ function handleCacheEvent(event: QueryCacheNotifyEvent): void {
   }
 }
 
-/** Returns null for a row that is unreadable or of another version, and deletes it. */
+/** Returns null for a row that cannot be used, and deletes it if it is damaged or outdated. */
 async function readRow(key: string): Promise<(StoredQuery & { characterCount: number }) | null> {
+  // A read that fails now can succeed at the next start, so the row stays.
+  const text = await userStorage.getItem(key).catch(() => null);
+  if (text === null) return null;
   try {
-    const text = (await userStorage.getItem(key)) ?? "";
     const row = JSON.parse(text) as StoredQuery;
     if (row.version === FORMAT_VERSION) return { ...row, characterCount: text.length };
   } catch {
