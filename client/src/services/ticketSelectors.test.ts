@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { findTonightTicket, sortTickets } from "./ticketSelectors";
+import { findTonightTicket, isTicketListed, sortTickets } from "./ticketSelectors";
 
 function createTicket(
   id,
@@ -42,4 +42,15 @@ test("sortTickets puts upcoming tickets first by startsAt and position", () => {
   ];
   const sortedIds = sortTickets(tickets, Date.parse("2027-01-22T12:00:00Z")).map(({ id }) => id);
   expect(sortedIds).toEqual(["first", "second", "later", "refunded", "past"]);
+});
+
+test.each([
+  ["paid", null, true],
+  ["void", "sold_out", true],
+  ["refunded", "event_cancelled", true],
+  ["pending", null, false],
+  ["void", "expired", false],
+  ["void", "cancelled", false],
+])("isTicketListed for status %s and endReason %s returns %s", (status, endReason, expected) => {
+  expect(isTicketListed({ status, endReason })).toBe(expected);
 });

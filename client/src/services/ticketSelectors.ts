@@ -6,6 +6,11 @@ import { millisecondsInHour } from "date-fns/constants";
 /** Covers an event that starts shortly after midnight. */
 const TONIGHT_LEAD_TIME_MS = 6 * millisecondsInHour;
 
+/** The tickets of a checkout that is pending, or that the buyer left unpaid, are not shown. */
+export function isTicketListed({ status, endReason }: Ticket): boolean {
+  return status !== "pending" && endReason !== "expired" && endReason !== "cancelled";
+}
+
 /** Sold tickets of events that have not ended, soonest first; then the others, latest first. */
 export function sortTickets(tickets: Ticket[], nowMs: number): Ticket[] {
   const upcomingTickets: Ticket[] = [];

@@ -4,7 +4,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "./api";
 import { fetchAllItems, useAllItemsQuery } from "./routeHooks";
 import { getServerTime } from "./serverClock";
-import { selectSoldTickets, sortTickets } from "./ticketSelectors";
+import { isTicketListed, selectSoldTickets, sortTickets } from "./ticketSelectors";
 
 const OPEN_TICKET_REFRESH_INTERVAL_MS = 4000;
 
@@ -16,10 +16,7 @@ export interface TicketGroup {
 }
 
 function selectListedTickets(tickets: Ticket[]): Ticket[] {
-  return sortTickets(
-    tickets.filter((ticket) => ticket.status !== "pending"),
-    getServerTime(),
-  );
+  return sortTickets(tickets.filter(isTicketListed), getServerTime());
 }
 
 /** The single stored copy of the user's tickets, from which every screen reads. */
