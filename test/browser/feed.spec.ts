@@ -2,6 +2,7 @@ import { postRoutes } from "@foyer/contract/posts";
 import { reportRoutes } from "@foyer/contract/reports";
 import { drawCoverImage } from "../../dev/server/sampleContent/images.ts";
 import { expectAccessible } from "./support/accessibility.ts";
+import { chooseFile } from "./support/fileChooser.ts";
 import { expect, test } from "./support/fixtures.ts";
 
 const POLL = {
@@ -39,6 +40,10 @@ test("acceptance check 9: a vote shows the results and cannot be repeated", asyn
   await expect(post).toContainText("You're offline");
   await expect(post.getByRole("button", { name: "Disco" })).toBeDisabled();
   await setOffline(false);
+
+  await post.getByRole("button", { name: "Disco" }).click({ delay: 900 });
+  await expect(page.getByRole("button", { name: "Report" })).toBeVisible();
+  await page.getByRole("button", { name: "Close" }).click();
 
   await post.getByRole("button", { name: "Space" }).click();
   await expect(post).toContainText(/Disco0%Space.*100%1 vote/);
@@ -98,10 +103,13 @@ test("an editor's draft survives a failed upload and a restart, then is publishe
   openApp,
 }) => {
   const { page, setOffline } = await openApp({ user: "editor", path: "/feed" });
-  async function addPicture(buffer) {
-    const chooser = page.waitForEvent("filechooser");
-    await page.getByRole("button", { name: "Add a picture" }).click();
-    await (await chooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  function addPicture(buffer) {
+    return chooseFile(
+      page.getByRole("button", { name: "Add a picture" }),
+      "photo.jpg",
+      buffer,
+      "image/jpeg",
+    );
   }
   const image = await drawCoverImage(200, 320, 180);
 
@@ -124,6 +132,7 @@ test("an editor's draft survives a failed upload and a restart, then is publishe
   await expect(page.getByRole("button", { name: /Remove/ })).toBeVisible();
 
   await page.reload();
+  await expect(page.locator('img[src*="/files/"]')).toBeVisible();
   await page.getByRole("button", { name: "Publish" }).click();
   await expect(page.getByText("This option is already in the poll")).toBeVisible();
   await page.getByLabel("Option 2").fill("Harbour");
@@ -137,9 +146,6 @@ test("an editor's draft survives a failed upload and a restart, then is publishe
   const post = page.getByRole("article");
   await expect(post).toContainText(/Photo Club.*Best print.*Sunrise.*Harbour/);
   await expect(post.getByRole("link")).toHaveText("https://photo.school.example/prints");
-  await post.getByRole("button", { name: "Picture 1 of 1" }).click();
-  await expect(page.getByRole("dialog").getByRole("img", { name: "Picture 1 of 1" })).toBeVisible();
-  await page.getByRole("button", { name: "Close" }).click();
 
   await page.getByRole("button", { name: "New post" }).click();
   await expect(page.getByRole("textbox", { name: "Text" })).toHaveValue("");
@@ -149,4 +155,31 @@ test("an editor's draft survives a failed upload and a restart, then is publishe
   await page.getByRole("button", { name: "Delete" }).click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("Nothing posted yet")).toBeVisible();
+});
+
+test("the picture viewer opens at the tapped picture and swipes", async ({ server, openApp }) => {
+  const editor = await server.signInAs("editor");
+  const imageFileIds = [];
+  for (const hue of [10, 120, 240])
+    imageFileIds.push(await editor.uploadFile(await drawCoverImage(hue, 320, 180)));
+  await editor.callRoute(postRoutes.create, { body: { kind: "post", text: "", imageFileIds } });
+  const { page } = await openApp({ user: "student", path: "/feed" });
+  const viewer = page.getByRole("dialog");
+  async function expectPicture(position) {
+    await expect(viewer.getByRole("img", { name: `Picture ${position} of 3` })).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(viewer).toContainText(`${position} / 3`);
+  }
+
+  await page.getByRole("button", { name: "Picture 2 of 3" }).click();
+  await expectPicture(2);
+  await expectAccessible(page);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(300, 0);
+  await expectPicture(3);
+  await viewer.getByRole("button", { name: "Previous picture" }).click();
+  await expectPicture(2);
+  await viewer.getByRole("button", { name: "Close" }).click();
+  await expect(viewer).toHaveCount(0);
 });

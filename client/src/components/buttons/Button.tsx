@@ -20,6 +20,7 @@ const VARIANT_STYLES = {
 interface ButtonProps {
   label: string;
   onPress: () => unknown;
+  onLongPress?: () => void;
   variant?: keyof typeof VARIANT_STYLES;
   size?: "regular" | "small";
   icon?: IconName;
@@ -31,6 +32,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
+  onLongPress,
   variant = "primary",
   size = "regular",
   icon,
@@ -49,6 +51,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${sizeClassName} ${variantClassName} ${isDisabled ? "opacity-50" : ""} ${className}`}
       onPress={() => runAction()}
+      onLongPress={onLongPress}
     >
       {isBusy && (
         <View aria-hidden>

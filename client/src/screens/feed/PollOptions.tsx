@@ -45,7 +45,13 @@ function PollResult({
   );
 }
 
-export function PollOptions({ post }: { post: Post }): ReactElement {
+interface PollOptionsProps {
+  post: Post;
+  /** Without it, releasing a long press on an option would cast the final vote. */
+  onLongPress: () => void;
+}
+
+export function PollOptions({ post, onLongPress }: PollOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const isOnline = useIsOnline();
@@ -81,6 +87,7 @@ export function PollOptions({ post }: { post: Post }): ReactElement {
             size="small"
             isDisabled={!isOnline || isClosed || vote.isPending}
             onPress={() => vote.mutateAsync({ params: { id: post.id }, body: { optionId: id } })}
+            onLongPress={onLongPress}
           />
         ) : (
           <PollResult

@@ -90,7 +90,7 @@ export function PostCard({
           thumbnailUrls={post.thumbnailUrls}
           onLongPress={openMenu}
         />
-        {post.kind === "poll" && <PollOptions post={post} />}
+        {post.kind === "poll" && <PollOptions post={post} onLongPress={openMenu} />}
       </Card>
     </Pressable>
   );

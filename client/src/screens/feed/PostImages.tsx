@@ -44,12 +44,7 @@ export function PostImages({
         );
       })}
       {openIndex !== null && (
-        <ImageViewer
-          urls={urls}
-          index={openIndex}
-          onIndexChange={setOpenIndex}
-          onClose={() => setOpenIndex(null)}
-        />
+        <ImageViewer urls={urls} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}
     </View>
   );
