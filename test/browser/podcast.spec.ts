@@ -106,10 +106,15 @@ test("playback goes on from the same second after a lost connection and an expir
   expect((await getAudioState(page)).firstPlayedSec).toBe(60);
 });
 
-test("the sleep timer counts down and pauses the episode", async ({ server, openApp }) => {
+test("the sleep timer is in view on a small phone, counts down and pauses the episode", async ({
+  server,
+  openApp,
+}) => {
   const { page, row } = await openEpisodeList(server, openApp);
   await row.click();
   await expectPlayingPast(page, 0.5);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByRole("button", { name: "Sleep timer" })).toBeInViewport({ ratio: 1 });
   await pressButton(page, "Sleep timer");
   await pressButton(page, "5 min");
   await expect(page.getByRole("button", { name: "Sleep timer" })).toContainText(/4:5\d/);

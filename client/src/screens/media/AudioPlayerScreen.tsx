@@ -1,8 +1,9 @@
 import type { MediaItemSummary } from "@foyer/contract/mediaItems";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../components/buttons/IconButton";
 import { StateMessage } from "../../components/feedback/StateMessage";
 import { Card } from "../../components/layout/Card";
@@ -24,8 +25,18 @@ import { SpeedButton } from "./SpeedButton";
 
 const SKIP_BACK_SEC = 10;
 const SKIP_FORWARD_SEC = 30;
+const MIN_COVER_SIZE = 140;
+const MAX_COVER_SIZE = 340;
+/** The header, a title of two lines and the controls, which must fit on screen with the cover. */
+const CONTROLS_HEIGHT = 380;
 
-function EpisodePlayer({ episode }: { episode: MediaItemSummary }): ReactElement {
+function EpisodePlayer({
+  episode,
+  coverSize,
+}: {
+  episode: MediaItemSummary;
+  coverSize: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { player } = useMediaControls();
   const notes = useMediaItem(episode.id).data?.body ?? "";
@@ -36,7 +47,7 @@ function EpisodePlayer({ episode }: { episode: MediaItemSummary }): ReactElement
 
   return (
     <View className="gap-4 px-2">
-      <View className="w-full max-w-[340px] self-center">
+      <View className="w-full self-center" style={{ maxWidth: coverSize }}>
         <ItemCover item={episode} className="aspect-square w-full rounded-card" />
       </View>
       <View className="gap-0.5">
@@ -80,17 +91,26 @@ export function AudioPlayerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const episode = usePlayerSelection((selection) => selection.episode);
+  const insets = useSafeAreaInsets();
+  const [screenHeight, setScreenHeight] = useState(Infinity);
+  const availableHeight = screenHeight - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const coverSize = Math.max(MIN_COVER_SIZE, Math.min(availableHeight, MAX_COVER_SIZE));
   const browseAction = {
     label: t("media.player.browse"),
     onPress: () => openMedia(navigation, { type: "podcast" }),
   };
   return (
-    <Screen header="collapse">
-      {episode ? (
-        <EpisodePlayer episode={episode} />
-      ) : (
-        <StateMessage icon="podcasts" title={t("media.player.empty")} action={browseAction} />
-      )}
-    </Screen>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}
+    >
+      <Screen header="collapse">
+        {episode ? (
+          <EpisodePlayer episode={episode} coverSize={coverSize} />
+        ) : (
+          <StateMessage icon="podcasts" title={t("media.player.empty")} action={browseAction} />
+        )}
+      </Screen>
+    </View>
   );
 }
