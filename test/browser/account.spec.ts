@@ -6,6 +6,7 @@ import { tickets } from "@foyer/server/models/tickets";
 import { drawCoverImage } from "../../dev/server/sampleContent/images.ts";
 import { buyTicket, insertEvent, readRow } from "../support/checkoutFixtures.ts";
 import { expectAccessible } from "./support/accessibility.ts";
+import { chooseFile } from "./support/fileChooser.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { readLocalStorage, signInWithCode } from "./support/signIn.ts";
 
@@ -50,16 +51,13 @@ test("saves the profile, theme and language, and clears the user's data at sign-
   const { page } = await openApp({ user, path: "/settings" });
   await page.getByRole("button", { name: "Profile" }).click();
   await page.getByLabel("Full name").fill("Léa Durand");
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Add a picture" }).click();
   const upload = page.waitForResponse(`${server.url}/media`);
-  await (
-    await fileChooser
-  ).setFiles({
-    name: "photo.jpg",
-    mimeType: "image/jpeg",
-    buffer: await drawCoverImage(20, 200, 200),
-  });
+  await chooseFile(
+    page.getByRole("button", { name: "Add a picture" }),
+    "photo.jpg",
+    await drawCoverImage(20, 200, 200),
+    "image/jpeg",
+  );
   await upload;
   await page.getByRole("button", { name: "Save" }).click();
 

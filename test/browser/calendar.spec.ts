@@ -3,6 +3,7 @@ import { createMenu, createWeeklyClass } from "../support/calendarFixtures.ts";
 import { insertEvent } from "../support/checkoutFixtures.ts";
 import { buildCalendar, buildClass, buildEvent } from "../support/icsFixtures.ts";
 import { expectAccessible } from "./support/accessibility.ts";
+import { chooseFile } from "./support/fileChooser.ts";
 import { expect, test } from "./support/fixtures.ts";
 
 /** Friday in Paris, two days before its clocks go forward; still Thursday on the device. */
@@ -20,12 +21,13 @@ async function swipeLeft(page: Page, pointerY: number) {
   await page.mouse.up();
 }
 
-async function chooseFile(page: Page, text: string) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose an .ics file").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "timetable.ics", mimeType: "text/calendar", buffer: Buffer.from(text) });
+async function chooseTimetable(page: Page, text: string) {
+  await chooseFile(
+    getButton(page, "Choose an .ics file"),
+    "timetable.ics",
+    Buffer.from(text),
+    "text/calendar",
+  );
 }
 
 test.beforeEach(({ server }) => server.clock.advanceSeconds((NOW - Date.now()) / 1000));
@@ -126,18 +128,18 @@ test("previews, imports, updates and removes a timetable", async ({ openApp }) =
   const { page } = await openApp({ ...DEVICE, user: "student" });
   await getButton(page, "Add classes").click();
   await getButton(page, "Import a timetable").click();
-  await chooseFile(page, "Name;Room\nOptics;Lab 4");
+  await chooseTimetable(page, "Name;Room\nOptics;Lab 4");
   await expect(page.getByText("This file is not a calendar")).toBeVisible();
   await expect(page.getByText("No timetable imported")).toBeVisible();
 
-  await chooseFile(page, buildTimetable("20270315T080000"));
+  await chooseTimetable(page, buildTimetable("20270315T080000"));
   const preview = page.getByRole("dialog", { name: "27 classes found" });
   await expect(preview).toContainText("1 all-day entry 1 cancelled entry");
   await expect(preview).toContainText("until 13 Mar 2028");
   await expectAccessible(page);
   await getButton(page, "Import").click();
 
-  await chooseFile(page, buildTimetable("20270315T100000"));
+  await chooseTimetable(page, buildTimetable("20270315T100000"));
   await expect(preview).toContainText("Updates “Year 2”");
   await getButton(page, "Update timetable").click();
   await getButton(page, "Back").click();

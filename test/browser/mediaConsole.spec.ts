@@ -103,7 +103,8 @@ test("keeps an episode's draft through refused, cancelled and failed uploads and
   );
   await expectLoadedImage(page);
 
-  await page.reload();
+  await page.goto(new URL(CONSOLE_OPTIONS.path, page.url()).href);
+  await getButton(page, "New publication").click();
   await expect(page.getByText("Gala_night.wav")).toBeVisible();
   await expectLoadedImage(page);
   await expect(getInput(page, "Title")).toHaveValue("Gala night");
