@@ -1,4 +1,5 @@
 import { associationRoutes } from "@foyer/contract/associations";
+import { userRoutes } from "@foyer/contract/users";
 import { readFile } from "node:fs/promises";
 import { couponRoutes } from "@foyer/contract/coupons";
 import { productRoutes } from "@foyer/contract/products";
@@ -129,4 +130,28 @@ test("an admin renames and deletes an association", async ({ server, openApp }) 
   await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("Deleted")).toBeVisible();
   await expect(page.getByRole("button", { name: /Chess|Board games/ })).toHaveCount(0);
+});
+
+test("saving associationIds does not restore a role that was removed meanwhile", async ({
+  server,
+  openApp,
+}) => {
+  const admin = await server.signInAs("admin");
+  const params = { id: (await server.createUser("staff")).id };
+  const { id } = await admin.callRoute(associationRoutes.create, { body: { name: "Chess" } });
+  const { page } = await openApp({ user: admin, path: `/console/users/${params.id}` });
+  await page.getByRole("checkbox", { name: "Chess" }).click();
+  await admin.callRoute(userRoutes.update, { params, body: { roles: [] } });
+
+  await page.getByRole("button", { name: "Grant a membership" }).click();
+  await page.getByRole("button", { name: "Choose the dates" }).click();
+  await page.getByLabel("Last day").fill("31/8/2099");
+  await page.getByRole("button", { name: "Grant", exact: true }).click();
+  await expect(page.getByText(/31 Aug 2099/)).toBeVisible();
+  await page.getByRole("button", { name: /^Save/ }).click();
+  await expect(page.getByText("Saved")).toBeVisible();
+  expect(await admin.callRoute(userRoutes.get, { params })).toMatchObject({
+    roles: ["student", "member"],
+    associationIds: [id],
+  });
 });

@@ -2,9 +2,12 @@ import type { AssignedRole } from "@foyer/contract/core/roles";
 import { profileRoutes } from "@foyer/contract/profile";
 import type { User } from "@foyer/contract/profile";
 import { userRoutes } from "@foyer/contract/users";
-import type { UseQueryResult } from "@tanstack/react-query";
-import { usePagedQuery, useRouteMutation } from "./routeHooks";
-import type { PagedQuery, RouteMutation } from "./routeHooks";
+import type { UserAccess } from "@foyer/contract/users";
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import { callApi } from "./api";
+import { useApiMutation, usePagedQuery } from "./routeHooks";
+import type { PagedQuery } from "./routeHooks";
+import { useChangedFields } from "./useChangedFields";
 import { useEditableQuery } from "./useEditableQuery";
 
 export function useUsers(query: { query?: string; role?: AssignedRole }): PagedQuery<User> {
@@ -15,6 +18,11 @@ export function useEditableUser(id: string): UseQueryResult<User> {
   return useEditableQuery(userRoutes.get, { params: { id } });
 }
 
-export function useUpdateUserAccess(): RouteMutation<typeof userRoutes.update> {
-  return useRouteMutation(userRoutes.update, { invalidates: [userRoutes.list, profileRoutes.get] });
+export function useUpdateUserAccess(user: User): UseMutationResult<User, Error, UserAccess> {
+  const selectChangedFields = useChangedFields(user);
+  return useApiMutation(
+    (access) =>
+      callApi(userRoutes.update, { params: { id: user.id }, body: selectChangedFields(access) }),
+    { invalidates: [userRoutes.list, profileRoutes.get] },
+  );
 }

@@ -23,11 +23,11 @@ function UserForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const isCurrentUser = useCurrentUser().id === user.id;
   const { data: associations = [] } = useAssociations();
-  const updateAccess = useUpdateUserAccess();
+  const updateAccess = useUpdateUserAccess(user);
   const form = useSchemaForm({
     schema: userAccessSchema,
     defaultValues: { roles: user.roles, associationIds: user.associationIds },
-    onSubmit: (body) => updateAccess.mutateAsync({ params: { id: user.id }, body }),
+    onSubmit: (access) => updateAccess.mutateAsync(access),
     onSuccess: useCloseSavedForm(),
   });
   const roles = useWatch({ control: form.control, name: "roles" });
