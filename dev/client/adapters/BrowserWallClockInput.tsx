@@ -5,6 +5,7 @@ import { FONT_FAMILIES } from "@foyer/client/src/components/theme/tokens";
 import { useTheme } from "@foyer/client/src/components/theme/useTheme";
 import { useLanguage } from "@foyer/client/src/translations/i18n";
 import type { ReactElement } from "react";
+import { TextInput } from "react-native";
 import { formatDateText, parseDateText, parseTimeText } from "./wallClockText";
 
 const DATE_PLACEHOLDERS = { en: "dd/mm/yyyy", fr: "jj/mm/aaaa" };
@@ -34,22 +35,24 @@ export function BrowserWallClockInput({
 
   return (
     <div style={{ position: "relative", flex: 1, minWidth: 0 }}>
-      <input
+      <TextInput
         aria-label={label}
         autoComplete="off"
         placeholder={isDate ? DATE_PLACEHOLDERS[language] : "hh:mm"}
         value={draft ?? (value && isDate ? formatDateText(value) : value) ?? ""}
-        onChange={(event) => handleChangeText(event.target.value)}
+        placeholderTextColor={colors.textMuted}
+        onChangeText={handleChangeText}
         onBlur={() => value && saveDraft(undefined, value)}
         style={{
           width: "100%",
           height: 48,
-          padding: "0 36px 0 12px",
+          paddingLeft: 12,
+          paddingRight: 36,
           borderRadius: 12,
-          background: "transparent",
           color: colors.text,
           outlineColor: colors.accent,
-          font: `16px ${FONT_FAMILIES.regular}`,
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: 16,
         }}
       />
       <div
