@@ -65,12 +65,7 @@ test("check 5: the Ticket screen's QR code is valid once, then already used with
   await camera.showPicture(picture);
   const { usedAt } = await holder.callRoute(ticketRoutes.get, { params: holder.ticket });
   const { time } = toWallClock(new Date(usedAt!), "Europe/Paris");
-  // The title names the day too if midnight passed between the scans.
-  await expectResult(
-    page,
-    new RegExp(`^Already used (at|on .*) ${time}$`),
-    /^Scanned .+ by Sample Staff$/,
-  );
+  await expectResult(page, `Already used at ${time}`, /^Scanned .+ by Sample Staff$/);
 });
 
 test("scans continuously: a code in view is sent once and a bad code does not block the next", async ({

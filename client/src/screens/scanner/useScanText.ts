@@ -1,6 +1,11 @@
 import type { Scan, ScanReason } from "@foyer/contract/scan";
+import { millisecondsInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../formatting/useFormatters";
+import { getServerTime } from "../../services/serverClock";
+
+/** A more recent use is shown without its date, even at a party that runs past midnight. */
+const RECENT_USE_MS = 12 * millisecondsInHour;
 
 /** Returns the key under `scanner.results`. Two reasons are common enough to replace "Invalid". */
 export function getResultKey({
@@ -15,15 +20,16 @@ export function getResultKey({
 
 export function useScanText(scan: Scan): { title: string; message: string } {
   const { t } = useTranslation();
-  const { formatFullDate, formatRelativeTime, formatTime, formatTimestamp } = useFormatters();
+  const { formatDateTime, formatFullDate, formatRelativeTime, formatTime } = useFormatters();
   const { result, reason, usedAt, usedByName, ticket, order, card } = scan;
   const previousUseAt = result === "already_used" ? usedAt : undefined;
 
   function getTitle(): string {
     if (previousUseAt) {
-      const time = formatTimestamp(previousUseAt);
-      const day = time === formatTime(previousUseAt) ? "today" : "earlier";
-      return t(`scanner.${order ? "alreadyCollected" : "alreadyUsed"}.${day}`, { time });
+      const key = order ? "alreadyCollected" : "alreadyUsed";
+      return getServerTime() - Date.parse(previousUseAt) < RECENT_USE_MS
+        ? t(`scanner.${key}.recent`, { time: formatTime(previousUseAt) })
+        : t(`scanner.${key}.earlier`, { time: formatDateTime(previousUseAt) });
     }
     if (result === "valid" && order) return t("scanner.orderReady");
     return t(`scanner.results.${getResultKey(scan)}`);

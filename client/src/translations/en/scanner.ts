@@ -51,9 +51,9 @@ export const scanner = {
     membership_revoked: "Membership revoked",
     membership_upcoming: "Membership has not started yet",
   },
-  alreadyUsed: { today: "Already used at {{time}}", earlier: "Already used on {{time}}" },
+  alreadyUsed: { recent: "Already used at {{time}}", earlier: "Already used on {{time}}" },
   alreadyCollected: {
-    today: "Already collected at {{time}}",
+    recent: "Already collected at {{time}}",
     earlier: "Already collected on {{time}}",
   },
   scannedBy: "Scanned {{time}} by {{name}}",

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from "@foyer/contract/core/pagination";
 import type { auditEntrySchema } from "@foyer/contract/eventStatistics";
-import { and, eq } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, eq, sql } from "drizzle-orm";
+import type { SQL, SQLWrapper } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
 import { fetchPage } from "../../database/pagination.ts";
@@ -9,7 +9,10 @@ import { auditEntries } from "../../models/auditEntries.ts";
 import { users } from "../../models/users.ts";
 import { requireEvent } from "./readEvents.ts";
 
-const holders = alias(users, "holders");
+/** A subquery runs only for the rows of the page; a join would run before the limit. */
+function selectDisplayName(userId: SQLWrapper): SQL<string> {
+  return sql`(select ${users.displayName} from ${users} where ${eq(users.id, userId)})`;
+}
 
 export async function listAuditEntries(
   { database }: AppContext,
@@ -24,10 +27,12 @@ export async function listAuditEntries(
   };
   return fetchPage({ direction: "desc", columns }, pageQuery, ({ afterCursor, orderBy, limit }) =>
     database
-      .select({ ...columns, staffName: users.displayName, holderName: holders.displayName })
+      .select({
+        ...columns,
+        staffName: selectDisplayName(auditEntries.staffId),
+        holderName: selectDisplayName(auditEntries.holderId),
+      })
       .from(auditEntries)
-      .innerJoin(users, eq(users.id, auditEntries.staffId))
-      .innerJoin(holders, eq(holders.id, auditEntries.holderId))
       .where(and(eq(auditEntries.eventId, eventId), afterCursor))
       .orderBy(...orderBy)
       .limit(limit),
