@@ -14,6 +14,8 @@ import { setRouteData } from "./routeCache";
 import { useApiMutation, usePagedQuery, useRouteMutation, useRouteQuery } from "./routeHooks";
 import type { PagedQuery, RouteMutation } from "./routeHooks";
 import { CHECK_IN_ROUTES } from "./scans";
+import { useEditableQuery } from "./useEditableQuery";
+import { useSaveMutation } from "./useSaveMutation";
 
 const STATISTICS_REFRESH_INTERVAL_MS = 10_000;
 const ATTENDEE_PAGE_SIZE = 50;
@@ -24,22 +26,14 @@ export function useManagedEvents(period: EventPeriod): PagedQuery<UnionEvent> {
   return usePagedQuery(eventRoutes.list, { query: { period, includeDrafts: true } });
 }
 
-/** An edit sends only the fields that differ from `original`, so it keeps a colleague's changes. */
-function saveEvent(values: EventInput, original?: UnionEvent): Promise<UnionEvent> {
-  if (!original) return callApi(eventRoutes.create, { body: values });
-  const changes = Object.entries(values).filter(
-    ([name, value]) => value !== original[name as keyof EventInput],
-  );
-  return callApi(eventRoutes.update, {
-    params: { id: original.id },
-    body: Object.fromEntries(changes),
-  });
+export function useEditableEvent(id: string): UseQueryResult<UnionEvent> {
+  return useEditableQuery(eventRoutes.get, { params: { id } });
 }
 
 export function useSaveEvent(
   original?: UnionEvent,
 ): UseMutationResult<UnionEvent, Error, EventInput> {
-  return useApiMutation((values) => saveEvent(values, original), {
+  return useSaveMutation(eventRoutes, original, {
     invalidates: [eventRoutes.list],
     onSuccess: (event) => setRouteData(eventRoutes.get, { params: { id: event.id } }, event),
   });

@@ -4,16 +4,14 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { Cover } from "../../components/graphics/Cover";
-import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
-import { PagedList } from "../../components/lists/PagedList";
 import { Text } from "../../components/text/Text";
 import { useFormatters } from "../../formatting/useFormatters";
 import type { ScreenProps } from "../../routes/navigation";
 import { useManagedEvents } from "../../services/eventConsole";
+import { ConsoleList } from "../console/ConsoleList";
 import { EventStatusBadge } from "./EventStatusBadge";
 
 export function ConsoleEventsScreen({ navigation }: ScreenProps<"ConsoleEvents">): ReactElement {
@@ -51,27 +49,18 @@ export function ConsoleEventsScreen({ navigation }: ScreenProps<"ConsoleEvents">
   }
 
   return (
-    <Screen
+    <ConsoleList
       title={t("eventConsole.title")}
-      isScrollable={false}
-      floatingButton={
-        <FloatingButton
-          label={t("eventConsole.form.createTitle")}
-          onPress={() => navigation.navigate("EventForm")}
-        />
-      }
-    >
-      <PagedList
-        isGrouped
-        query={query}
-        header={<SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />}
-        empty={{
-          icon: "confirmation-number",
-          title: t(`eventConsole.empty.${period}`),
-          message: t(`eventConsole.emptyHint.${period}`),
-        }}
-        renderItem={renderEvent}
-      />
-    </Screen>
+      createLabel={t("eventConsole.form.createTitle")}
+      onCreate={() => navigation.navigate("EventForm")}
+      query={query}
+      header={<SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />}
+      empty={{
+        icon: "confirmation-number",
+        title: t(`eventConsole.empty.${period}`),
+        message: t(`eventConsole.emptyHint.${period}`),
+      }}
+      renderItem={renderEvent}
+    />
   );
 }

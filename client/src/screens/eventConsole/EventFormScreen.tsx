@@ -1,7 +1,6 @@
 import { createEventSchema } from "@foyer/contract/events";
 import type { EventInput, UnionEvent } from "@foyer/contract/events";
 import { startOfMinute } from "date-fns/startOfMinute";
-import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "../../components/forms/DateTimeField";
@@ -17,8 +16,7 @@ import { SectionTitle } from "../../components/layout/SectionTitle";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { useAppNavigation } from "../../routes/navigation";
 import type { ScreenProps } from "../../routes/navigation";
-import { useSaveEvent } from "../../services/eventConsole";
-import { useEvent } from "../../services/events";
+import { useEditableEvent, useSaveEvent } from "../../services/eventConsole";
 import { getServerTime } from "../../services/serverClock";
 
 function getDefaultValues(event?: UnionEvent): Partial<EventInput> {
@@ -37,11 +35,10 @@ function EventForm({ event }: { event?: UnionEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showToast } = useOverlays();
-  const [originalEvent] = useState(event);
-  const saveMutation = useSaveEvent(originalEvent);
+  const saveMutation = useSaveEvent(event);
   const form = useSchemaForm({
     schema: createEventSchema,
-    defaultValues: getDefaultValues(originalEvent),
+    defaultValues: getDefaultValues(event),
     onSubmit: (values) => saveMutation.mutateAsync(values),
     onSuccess: ({ id }) => {
       showToast(t("common.saved"));
@@ -103,7 +100,7 @@ function EventForm({ event }: { event?: UnionEvent }): ReactElement {
 function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormLoader query={useEvent(eventId)} title={t("eventConsole.form.editTitle")}>
+    <FormLoader query={useEditableEvent(eventId)} title={t("eventConsole.form.editTitle")}>
       {(event) => <EventForm event={event} />}
     </FormLoader>
   );
