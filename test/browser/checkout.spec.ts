@@ -1,4 +1,5 @@
 import { events } from "@foyer/server/models/events";
+import type { Page } from "@playwright/test";
 import {
   buyTicket,
   cancelCheckout,
@@ -19,6 +20,18 @@ async function openCheckout(openApp: OpenApp, user: AppOptions["user"], eventId:
   const app = await openApp({ user, path: `/events/${eventId}` });
   await app.page.getByRole("button", { name: "Buy" }).click();
   return app;
+}
+
+/** The server handles the next `POST /checkout`, and the app gets no response. */
+async function dropNextCheckoutResponse(page: Page, beforeRequest?: () => Promise<unknown>) {
+  let hasDropped = false;
+  await page.route("**/checkout", async (route) => {
+    if (hasDropped || route.request().method() !== "POST") return route.fallback();
+    hasDropped = true;
+    await beforeRequest?.();
+    await route.fetch();
+    await route.abort();
+  });
 }
 
 test("acceptance check 3: the total is priceMember for a member and priceRegular otherwise", async ({
@@ -164,4 +177,51 @@ test("confirms a payment with no webhook once the connection returns", async ({
 
   await setOffline(false);
   await expect(page.getByRole("img", { name: "Ticket QR code" })).toBeVisible();
+});
+
+test("pays the replacing checkout when the response to a coupon change is lost", async ({
+  server,
+  openApp,
+}) => {
+  const { event, buyer } = await setUpSale(server);
+  const { code } = await insertCoupon(server, { kind: "amount", value: 300 });
+  const { page } = await openCheckout(openApp, buyer, event.id);
+  await expect(page.getByRole("button", { name: /^Cancel/ })).toBeVisible();
+  await dropNextCheckoutResponse(page);
+  await page.getByRole("textbox").fill(code);
+  await page.getByRole("button", { name: "Apply" }).click();
+
+  await expect(page.getByRole("button", { name: /^Pay/ })).toContainText("€5.00");
+  await expect(page.getByText("You're offline").filter({ visible: true })).toHaveCount(0);
+  await payInSheet(page);
+  await expect(page.getByRole("img", { name: "Ticket QR code" })).toBeVisible();
+});
+
+test("issues one free ticket when the response to Confirm is lost", async ({ server, openApp }) => {
+  const { event, buyer } = await setUpSale(server, { priceRegular: 0, maxTicketsPerUser: 2 });
+  const { page } = await openCheckout(openApp, buyer, event.id);
+  await dropNextCheckoutResponse(page);
+  await page.getByRole("button", { name: "Confirm" }).click();
+
+  await expect(page.getByRole("img", { name: "Ticket QR code" })).toBeVisible();
+  expect(await readRow(server, events, event.id)).toMatchObject({ soldCount: 1 });
+});
+
+test("issues one free ticket to a waiting buyer when the retry's response is lost", async ({
+  server,
+  openApp,
+}) => {
+  const { event, body, buyer } = await setUpSale(server, {
+    capacity: 2,
+    priceMember: 0,
+    maxTicketsPerUser: 2,
+  });
+  const reservation = await startCheckout(buyer, { ...body, qty: 2 });
+  const { page } = await openCheckout(openApp, "member", event.id);
+  await page.getByRole("button", { name: "Confirm" }).click();
+  await expect(page.getByRole("button", { name: /^Cancel/ })).toBeVisible();
+  await dropNextCheckoutResponse(page, () => cancelCheckout(buyer, reservation));
+
+  await expect(page.getByRole("img", { name: "Ticket QR code" })).toBeVisible();
+  expect(await readRow(server, events, event.id)).toMatchObject({ soldCount: 1 });
 });

@@ -39,6 +39,7 @@ export function OpenCheckout({ kind, quote, session }: OpenCheckoutProps): React
   /** A code typed but not applied is applied first, so that nobody pays the full price by mistake. */
   function handlePay(): Promise<void> {
     const hasUntriedCode =
+      !quote.couponCode &&
       couponForm.getValues("couponCode").trim() !== "" &&
       !couponForm.getFieldState("couponCode").invalid;
     return hasUntriedCode ? couponForm.submitForm() : session.submitPayment();
@@ -81,7 +82,7 @@ export function OpenCheckout({ kind, quote, session }: OpenCheckoutProps): React
           onRemove={() => session.changeCoupon(null)}
         />
       )}
-      <FieldError message={couponForm.submitError} />
+      {!quote.couponCode && <FieldError message={couponForm.submitError} />}
       <TotalsCard totals={quote} />
       {session.checkout && session.phase !== "verifying" && (
         <Button

@@ -3,6 +3,7 @@ import { hasRole } from "@foyer/contract/core/roles";
 import type { UnionEvent } from "@foyer/contract/events";
 import { getUnitPrice } from "@foyer/contract/pricing";
 import type { User } from "@foyer/contract/profile";
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,6 +27,8 @@ export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicke
   const { openActionMenu, showToast } = useOverlays();
   const { formatMoney } = useFormatters();
   const [searchText, setSearchText] = useState("");
+  // The screen closes after a sale, so a second request for one student is always a retry.
+  const [idempotencyKey] = useState(randomUUID);
   const { eventId } = route.params;
   const eventQuery = useEvent(eventId);
   const usersQuery = useUsers({ query: searchText });
@@ -34,7 +37,7 @@ export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicke
   async function issueTicket(user: User, paymentMethod: StaffPaymentMethod): Promise<void> {
     await issueMutation.mutateAsync({
       params: { id: eventId },
-      body: { userId: user.id, paymentMethod },
+      body: { userId: user.id, paymentMethod, idempotencyKey },
     });
     showToast(t("eventConsole.issue.done", { name: user.displayName || user.email }));
     if (navigation.isFocused()) navigation.goBack();

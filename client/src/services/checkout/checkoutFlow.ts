@@ -1,5 +1,6 @@
 import { checkoutRoutes, toCheckoutRequest } from "@foyer/contract/checkout";
 import type { Checkout, CheckoutRequest } from "@foyer/contract/checkout";
+import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand";
 import type { StoreApi } from "zustand";
 import type { PaymentSheet } from "../../adapters/tickets";
@@ -43,6 +44,8 @@ export function createCheckoutFlow(
   const store = createStore<CheckoutState>(() => INITIAL_CHECKOUT_STATE);
   let queueTail: Promise<unknown> = Promise.resolve();
   let queuedStepCount = 0;
+  /** A change that the server may have applied. It is repeated before the checkout is used again. */
+  let unansweredChange: CheckoutRequest | null = null;
 
   /** Steps run one at a time: a poll that overlapped a cancellation would reopen the checkout. */
   function enqueueStep<Result>(runStep: () => Promise<Result>): Promise<Result> {
@@ -73,6 +76,17 @@ export function createCheckoutFlow(
     return applyCheckout(await callApi(checkoutRoutes.create, { body }));
   }
 
+  async function submitChange(body: CheckoutRequest): Promise<Checkout> {
+    unansweredChange = null;
+    const checkout = await callApi(checkoutRoutes.create, { body }).catch((error: unknown) => {
+      if (hasErrorCode(error, "offline", "timeout", "database_unavailable"))
+        unansweredChange = body;
+      throw error;
+    });
+    store.setState({ quote: checkout, paymentAttempt: "none", error: null });
+    return applyCheckout(checkout);
+  }
+
   async function verifyPayment({ id }: Checkout): Promise<void> {
     applyCheckout(await callApi(checkoutRoutes.confirm, { params: { id } }));
     store.setState({ paymentAttempt: "incomplete", error: null });
@@ -80,6 +94,7 @@ export function createCheckoutFlow(
 
   async function startCheckout(): Promise<void> {
     store.setState(INITIAL_CHECKOUT_STATE);
+    unansweredChange = null;
     const storedCheckout = findStoredCheckout(request);
     if (storedCheckout) {
       // The app may have been killed with the payment sheet open.
@@ -103,20 +118,27 @@ export function createCheckoutFlow(
     if (checkout && store.getState().checkout?.status !== "pending") return;
     const body = { ...request, couponCode };
     const quote = await callApi(checkoutRoutes.quote, { body });
-    const replacement =
-      checkout && quote.total > 0 ? await callApi(checkoutRoutes.create, { body }) : null;
-    store.setState({ quote, paymentAttempt: "none", error: null });
-    if (replacement) applyCheckout(replacement);
+    unansweredChange = null;
+    if (checkout && quote.total > 0) await submitChange(body);
+    else store.setState({ quote, paymentAttempt: "none", error: null });
+  }
+
+  /** A total of 0 is completed here. Its key makes the request safe to repeat. */
+  async function getPayableCheckout(): Promise<Checkout> {
+    if (unansweredChange) return submitChange(unansweredChange);
+    const { quote, checkout } = store.getState();
+    if (checkout && (quote?.total || checkout.status !== "pending")) return checkout;
+    return submitChange({
+      ...request,
+      couponCode: quote?.couponCode,
+      idempotencyKey: randomUUID(),
+    });
   }
 
   /** `shownState` is what the buyer saw when tapping. The sheet never opens on other terms. */
   async function submitPayment(shownState: CheckoutState): Promise<void> {
     store.setState({ error: null });
-    const { quote, checkout: openedCheckout } = store.getState();
-    const checkout =
-      openedCheckout && quote?.total
-        ? openedCheckout
-        : await openCheckout({ ...request, couponCode: quote?.couponCode });
+    const checkout = await getPayableCheckout();
     const hasAcceptedRisk = checkout.isReserved || shownState.checkout?.isReserved === false;
     const isAsShown = hasAcceptedRisk && checkout.total === shownState.quote?.total;
     if (checkout.status !== "pending" || !checkout.paymentUrl || !isAsShown) return;
@@ -128,6 +150,7 @@ export function createCheckoutFlow(
 
   async function cancelCheckout(): Promise<boolean> {
     const { checkout } = store.getState();
+    unansweredChange = null;
     if (!checkout) return true;
     const { status } = applyCheckout(
       await callApi(checkoutRoutes.cancel, { params: { id: checkout.id } }),
@@ -146,11 +169,14 @@ export function createCheckoutFlow(
   }
 
   async function pollCheckout(): Promise<void> {
+    if (unansweredChange) await submitChange(unansweredChange);
     const { checkout, paymentAttempt } = store.getState();
     if (checkout?.status !== "pending") return;
     if (paymentAttempt === "unverified") return verifyPayment(checkout);
-    if (!checkout.isReserved && paymentAttempt === "none") return retryReservation(checkout);
-    // A slow bank may have paid it since, and repeating the request would then open a second one.
+    // Repeating the request of a paid checkout would open a second one. A slow bank may have paid
+    // it, and a free one may have been completed by a retry whose response was lost.
+    const mayBePaid = paymentAttempt !== "none" || checkout.total === 0;
+    if (!checkout.isReserved && !mayBePaid) return retryReservation(checkout);
     const current = applyCheckout(
       await callApi(checkoutRoutes.get, { params: { id: checkout.id } }),
     );
