@@ -44,6 +44,8 @@ export const scanSchema = z.object({
   usedAt: responseInstantSchema.optional(),
   /** The staff member who did so. Empty for a deleted account, as is `holderName`. */
   usedByName: z.string().optional(),
+  /** Set in the answer to a retry if the check-in has been reverted since. */
+  revertedAt: responseInstantSchema.optional(),
   holderName: z.string().optional(),
   ticket: ticketPositionSchema
     .extend({ id: z.string(), eventId: z.string(), eventTitle: z.string(), isMember: z.boolean() })

@@ -4,6 +4,7 @@ import {
   closeScanSession,
   handleDetectedToken,
   openScanSession,
+  submitScan,
   useScanSession,
 } from "./scanSession";
 
@@ -26,6 +27,14 @@ async function detectTokens(tokens, durationMs) {
 
 function getAttempt() {
   return useScanSession.getState().attempt;
+}
+
+async function failScan(token) {
+  handleDetectedToken(token);
+  while (getAttempt().status !== "failed") {
+    requests.at(-1).reject(new RequestError(0, { code: "timeout", message: "" }));
+    await jest.advanceTimersByTimeAsync(1000);
+  }
 }
 
 beforeAll(() => jest.useFakeTimers());
@@ -92,6 +101,22 @@ it("retries timeouts and server errors, then fails and keeps scanId for the next
   openScanSession("event");
   handleDetectedToken("ticket");
   expect(requests.map((request) => request.scanId)).toEqual(Array(5).fill(requests[0].scanId));
+});
+
+it("keeps the scanId on screen for a Retry after a long outage", async () => {
+  await failScan("ticket");
+  jest.advanceTimersByTime(1_800_000);
+  void submitScan(getAttempt().target);
+  expect(requests.at(-1).scanId).toBe(requests[0].scanId);
+});
+
+it("scans again with a new scanId when the unanswered check-in was reverted", async () => {
+  await failScan("ticket");
+  void submitScan(getAttempt().target);
+  requests.at(-1).resolve({ result: "valid", revertedAt: "2027-01-22T20:04:00.000Z" });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getAttempt().status).toBe("pending");
+  expect(requests.at(-1).scanId).not.toBe(requests[0].scanId);
 });
 
 it("does not retry a refusal", async () => {

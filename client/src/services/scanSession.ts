@@ -62,10 +62,13 @@ export function dismissAttempt(): void {
   useScanSession.setState({ attempt: undefined });
 }
 
+/** The `scanId` on screen never expires, so that Retry is safe after an outage of any length. */
 function acquireScanId(key: string, eventId: string | null): string {
   const previous = unresolvedScans.get(key);
-  if (previous?.eventId === eventId && previous.expiresAt > Date.now()) return previous.scanId;
-  const scanId = randomUUID();
+  const isOnScreen = previous?.scanId === useScanSession.getState().attempt?.scanId;
+  const isReusable =
+    previous?.eventId === eventId && (isOnScreen || previous.expiresAt > Date.now());
+  const scanId = isReusable ? previous.scanId : randomUUID();
   unresolvedScans.set(key, { scanId, eventId, expiresAt: Date.now() + UNRESOLVED_SCAN_TTL_MS });
   return scanId;
 }
@@ -103,6 +106,12 @@ export async function submitScan(target: ScanTarget): Promise<void> {
   try {
     const scan = await retryRequest(sendAttempt, () => updateIfAwaited({ status: "retrying" }));
     void invalidateRoutes(...CHECK_IN_ROUTES);
+    if (scan.revertedAt) {
+      // The stored "Valid" would admit a guest whose ticket is unused again.
+      if (unresolvedScans.get(key)?.scanId === scanId) unresolvedScans.delete(key);
+      if (updateIfAwaited({ status: "pending" })) await submitScan(target);
+      return;
+    }
     if (!updateIfAwaited({ status: "answered", scan })) return;
     unresolvedScans.delete(key);
     // A code that this scan replaced is sent again if it is still in view.

@@ -164,7 +164,10 @@ describe("reverting a check-in", () => {
   it("makes the ticket paid, and a late retry of the scan does not check it in again", async () => {
     const scanId = randomUUID();
     await staff.callRoute(scanRoutes.revert, { params: await scanTicket({ scanId }) });
-    await scanTicket({ scanId });
+    expect(await scanTicket({ scanId })).toMatchObject({
+      result: "valid",
+      revertedAt: expect.any(String),
+    });
     expect(await readTicket()).toMatchObject({ status: "paid", usedAt: null, scannedBy: null });
   });
 

@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import type { ScanRequest, scanSchema } from "@foyer/contract/scan";
 import { eq, sql } from "drizzle-orm";
 import type * as z from "zod";
@@ -11,6 +10,7 @@ import type { ScanRow } from "../../models/scans.ts";
 import { tickets } from "../../models/tickets.ts";
 import { users } from "../../models/users.ts";
 import type { AuthenticatedUser } from "../auth/sessions.ts";
+import { deriveRowId } from "../secrets.ts";
 import { evaluateToken } from "./evaluation.ts";
 import type { TokenEvaluation } from "./evaluation.ts";
 import { recordScan } from "./recordScan.ts";
@@ -31,14 +31,6 @@ const selectStaffName = prepareQuery("select_staff_name", (database) =>
     .where(eq(users.id, sql.placeholder("userId"))),
 );
 
-/** Hashes both into a UUID, so that a `scanId` reused for another token never gets its answer. */
-function deriveScanRowId({ scanId, token }: ScanRequest): string {
-  return hash("sha256", scanId + token).replace(
-    /(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
-    "$1-$2-$3-$4-$5",
-  );
-}
-
 async function toScanResponse(
   database: Database,
   scan: ScanRow,
@@ -46,12 +38,13 @@ async function toScanResponse(
 ): Promise<ScanResponse> {
   const [staff] = scan.usedBy ? await selectStaffName(database, { userId: scan.usedBy }) : [];
   return {
-    ...evaluation,
     id: scan.id,
     result: scan.result,
     reason: scan.reason ?? undefined,
     usedAt: isCheckIn(scan) ? scan.scannedAt : (scan.usedAt ?? undefined),
+    revertedAt: scan.revertedAt ?? undefined,
     usedByName: staff?.displayName,
+    ...evaluation,
   };
 }
 
@@ -65,8 +58,7 @@ export async function scanToken(
   const evaluation = await evaluateToken(context, request);
   const { ticket, order, card } = evaluation;
   const scan: ScanRow = {
-    ...evaluation.outcome,
-    id: deriveScanRowId(request),
+    id: deriveRowId(request.scanId, request.token),
     eventId: order || card ? null : (request.eventId ?? ticket?.eventId ?? null),
     ticketId: ticket?.id ?? null,
     orderId: order?.id ?? null,
@@ -75,6 +67,7 @@ export async function scanToken(
     scannedBy: staff.id,
     revertedAt: null,
     revertedBy: null,
+    ...evaluation.outcome,
   };
   if (await recordScan(database, scan)) return toScanResponse(database, scan, evaluation);
 
