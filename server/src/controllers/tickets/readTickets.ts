@@ -2,7 +2,7 @@ import type { Page } from "@foyer/contract/core/pagination";
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import { isTicketSold } from "@foyer/contract/tickets";
 import type { ticketQuerySchema, ticketSchema } from "@foyer/contract/tickets";
-import { and, eq, getTableColumns, isNull, notInArray, or } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
@@ -27,12 +27,6 @@ interface JoinedTicket extends TicketRow {
   holderName: string;
   holderTicketIds: string[];
 }
-
-/** The tickets of a checkout that the buyer left unpaid are not worth listing. */
-const IS_NOT_ABANDONED = or(
-  isNull(tickets.endReason),
-  notInArray(tickets.endReason, ["expired", "cancelled"]),
-);
 
 function selectTickets(
   database: Database,
@@ -87,7 +81,6 @@ export async function listOwnTickets(
 ): Promise<Page<TicketResponse>> {
   const condition = and(
     eq(tickets.userId, user.id),
-    IS_NOT_ABANDONED,
     period && matchEventPeriod(period, context.clock.now()),
   );
   const page = await fetchPage(

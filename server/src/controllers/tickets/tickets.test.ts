@@ -77,7 +77,16 @@ describe("reading tickets", () => {
     ]);
   });
 
-  it("filters by period, pages by endsAt and omits abandoned checkouts", async () => {
+  it("lists the ticket of an abandoned checkout as void", async () => {
+    const buyer = await server.createUser();
+    const { id: eventId } = await insertEvent(server);
+    await cancelCheckout(buyer, await startCheckout(buyer, { kind: "ticket", eventId }));
+    expect((await buyer.callRoute(ticketRoutes.list)).items).toMatchObject([
+      { status: "void", endReason: "cancelled", qrToken: null },
+    ]);
+  });
+
+  it("filters by period and pages by endsAt", async () => {
     const buyer = await server.createUser();
     const upcoming = await buyTicket(server, buyer, (await insertEvent(server)).id);
     const past = await buyTicket(server, buyer, (await insertEvent(server)).id);
@@ -85,10 +94,6 @@ describe("reading tickets", () => {
       .update(events)
       .set({ endsAt: addDays(server.clock.now(), -1) })
       .where(eq(events.id, past.eventId));
-    await cancelCheckout(
-      buyer,
-      await startCheckout(buyer, { kind: "ticket", eventId: (await insertEvent(server)).id }),
-    );
 
     const firstPage = await buyer.callRoute(ticketRoutes.list, { query: { limit: 1 } });
     expect(firstPage.items).toMatchObject([{ id: upcoming.id }]);
