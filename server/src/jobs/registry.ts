@@ -1,7 +1,6 @@
 import { accountPeriodicJobs, accountQueuedJobs } from "./account.ts";
 import { checkoutPeriodicJobs, checkoutQueuedJobs } from "./checkout.ts";
 import { corePeriodicJobs, coreQueuedJobs } from "./core.ts";
-import { eventsPeriodicJobs, eventsQueuedJobs } from "./events.ts";
 import { hubPeriodicJobs, hubQueuedJobs } from "./hub.ts";
 import { mediaPeriodicJobs, mediaQueuedJobs } from "./media.ts";
 
@@ -9,7 +8,6 @@ export const QUEUED_JOBS = {
   ...coreQueuedJobs,
   ...accountQueuedJobs,
   ...checkoutQueuedJobs,
-  ...eventsQueuedJobs,
   ...hubQueuedJobs,
   ...mediaQueuedJobs,
 };
@@ -18,7 +16,6 @@ export const PERIODIC_JOBS = [
   ...corePeriodicJobs,
   ...accountPeriodicJobs,
   ...checkoutPeriodicJobs,
-  ...eventsPeriodicJobs,
   ...hubPeriodicJobs,
   ...mediaPeriodicJobs,
 ];

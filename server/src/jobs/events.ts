@@ -1,5 +1,0 @@
-import type { PeriodicJob, QueuedJobs } from "./definition.ts";
-
-export const eventsQueuedJobs = {} satisfies QueuedJobs;
-
-export const eventsPeriodicJobs: PeriodicJob[] = [];
