@@ -16,12 +16,6 @@ import { MoneyField } from "./MoneyField";
 import { TextField } from "./TextField";
 import { useSchemaForm } from "./useSchemaForm";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const Stack = createStackNavigator();
 const onSubmit = jest.fn();
 const schema = z.object({
