@@ -27,7 +27,7 @@ function PollResult({
   return (
     <View className="overflow-hidden rounded-control bg-background">
       <View
-        className={`absolute bottom-0 left-0 top-0 ${isOwnVote ? "bg-accent/30" : "bg-surface-muted"}`}
+        className={`absolute bottom-0 left-0 top-0 ${isOwnVote ? "bg-accent/30" : "bg-text-muted/25"}`}
         style={{ width: `${percentage}%` }}
       />
       <View className="min-h-11 flex-row items-center gap-2 px-3.5 py-2">
