@@ -1,4 +1,5 @@
-import { salesRoutes, sumSales } from "@foyer/contract/sales";
+import { sumSales } from "@foyer/contract/sales";
+import { getSalesTotals } from "@foyer/server/controllers/sales/salesTotals";
 import { checkouts } from "@foyer/server/models/checkouts";
 import { and, eq, gt } from "drizzle-orm";
 import { afterEach, expect } from "vitest";
@@ -81,8 +82,8 @@ export async function expectBalancedLedger(server: TestServer) {
     .where(and(eq(checkouts.paymentMethod, "card"), gt(checkouts.capturedAmount, 0)));
   expect(indexAmounts(cardCheckouts)).toEqual(indexAmounts(payments));
 
-  const admin = await server.signInAs("admin");
-  const { items } = await admin.callRoute(salesRoutes.getTotals);
+  // Not through the route, because a test may have deleted the admin's account.
+  const items = await getSalesTotals(server.context, { interval: "month" });
   expect(sumSales(items.filter((row) => row.paymentMethod === "card"))).toMatchObject({
     grossAmount: payments.reduce((sum, payment) => sum + payment.capturedAmount, 0),
     refundedAmount: payments.reduce((sum, payment) => sum + payment.refundedAmount, 0),
