@@ -7,7 +7,7 @@ import { listStorageKeys, USER_KEY_PREFIX, userStorage } from "./userStore";
 /** `permanent` rows last until sign-out. `recent` rows share a budget, and the oldest go first. */
 export type Persistence = "permanent" | "recent";
 
-/** Increment only when stored responses would break a screen: it discards every offline ticket. */
+/** Rows of another version are deleted, so a new version must migrate older rows as it reads them. */
 const FORMAT_VERSION = 1;
 
 /** Android's AsyncStorage holds 2 MB a row and 6 MB in all, and tickets must always fit. */

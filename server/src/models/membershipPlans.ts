@@ -18,4 +18,3 @@ export const membershipPlans = pgTable(
     check("membership_plans_period_check", sql`valid_from <= valid_to`),
   ],
 );
-export type MembershipPlanRow = typeof membershipPlans.$inferSelect;

@@ -31,4 +31,3 @@ export const refunds = pgTable(
     check("refunds_amount_check", sql`amount > 0`),
   ],
 );
-export type RefundRow = typeof refunds.$inferSelect;

@@ -118,15 +118,15 @@ test("a failing sender does not fail the request, and the push is retried", asyn
 test("the job fails with a timeout when the sender never settles", async () => {
   const user = await createUserWithDevice("device");
   onTestFinished(() => void vi.useRealTimers());
-  function send() {
+  function sendWithoutSettling() {
     vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
     queueMicrotask(() => vi.advanceTimersByTime(15_000));
     return new Promise<void>(() => {});
   }
   const batch = { topic: "orders", language: "en", userIds: [user.id], ...CONTENT.en } as const;
-  await expect(sendPushBatch({ ...server.context, pushSender: { send } }, batch)).rejects.toThrow(
-    "PushSender.send timed out",
-  );
+  await expect(
+    sendPushBatch({ ...server.context, pushSender: { send: sendWithoutSettling } }, batch),
+  ).rejects.toThrow("PushSender.send timed out");
 });
 
 test("a broadcast reaches every device once, in bounded batches", async () => {
