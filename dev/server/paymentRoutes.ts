@@ -74,15 +74,11 @@ export function registerDevPaymentRoutes(app: FastifyInstance, gateway: FakePaym
   registerRoute(app, devPaymentRoutes.list, async () => ({
     items: await gateway.ledger.listPayments(),
   }));
-  registerRoute(
-    app,
-    devPaymentRoutes.getPage,
-    async ({ context, query, request, reply }) => {
-      const payment = await getPayment(gateway, query.clientSecret);
-      reply.header("content-security-policy", PAGE_CONTENT_POLICY);
-      return renderPaymentPage(context.config, payment, getRequestLanguage(request));
-    },
+  registerRoute(app, devPaymentRoutes.getPage, async ({ context, query, request, reply }) => {
+    const payment = await getPayment(gateway, query.clientSecret);
     // The default headers forbid the frame that the browser app shows the page in.
-    { helmet: false },
-  );
+    reply.raw.removeHeader("x-frame-options");
+    reply.header("content-security-policy", PAGE_CONTENT_POLICY);
+    return renderPaymentPage(context.config, payment, getRequestLanguage(request));
+  });
 }

@@ -1,8 +1,8 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import { SERVER_TIME_HEADER } from "@foyer/contract/system";
 import { fastify, LogController } from "fastify";
 import type { FastifyBaseLogger, FastifyInstance } from "fastify";
+import helmet from "helmet";
 import type { AppContext, Dependencies } from "./context.ts";
 import { createDatabase, createPool } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
@@ -30,7 +30,11 @@ async function createHttpServer(context: AppContext): Promise<FastifyInstance> {
     exposedHeaders: [SERVER_TIME_HEADER, "accept-ranges", "content-range", "content-disposition"],
     maxAge: 86_400,
   });
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await registerOpenApi(app);
 
   app.addHook("onRequest", (request, reply) => {

@@ -1,10 +1,19 @@
 import { toWallClock } from "@foyer/contract/core/time";
 import type { School } from "@foyer/contract/system";
+import { millisecondsInMinute } from "date-fns/constants";
 import type { AppContext } from "../context.ts";
 
-/** Returns today's date (`YYYY-MM-DD`) in the school's time zone. */
+const todayByConfig = new WeakMap<AppContext["config"], { minuteIndex: number; date: string }>();
+
+/** Returns today's date (`YYYY-MM-DD`) in the school's time zone, which every request needs. */
 export function getToday({ clock, config }: AppContext): string {
-  return toWallClock(clock.now(), config.SCHOOL_TIME_ZONE).date;
+  const now = clock.now();
+  const minuteIndex = Math.floor(now.getTime() / millisecondsInMinute);
+  const today = todayByConfig.get(config);
+  if (today?.minuteIndex === minuteIndex) return today.date;
+  const { date } = toWallClock(now, config.SCHOOL_TIME_ZONE);
+  todayByConfig.set(config, { minuteIndex, date });
+  return date;
 }
 
 export function getSchool(context: AppContext): School {

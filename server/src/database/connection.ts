@@ -4,6 +4,11 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+/**
+ * Compiling a query or starting parallel workers takes longer than most of these queries run, and
+ * the default page cost, made for spinning disks, scans a whole table to find a few hundred rows.
+ */
+const PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
 /** Runs queries on the pool or inside a transaction. */
@@ -16,6 +21,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    options: PLANNER_OPTIONS,
   });
   // A dropped connection emits `error` on its client and, if it was idle, on the pool too.
   // Either event crashes the process unless it has a listener.

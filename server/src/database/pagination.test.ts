@@ -12,11 +12,11 @@ const KEYSET = {
 } as const;
 const NAMES = ["Chloé Lefèvre", "Jonas Møller", "100% Léa", "Noé O’Brien", "ÉLODIE Cœur"];
 
-function selectUsers(database, { afterCursor, orderBy, limit }) {
+function selectUsers(database, { afterCursor, orderBy, limit }, programme = "Paged") {
   return database
     .select()
     .from(users)
-    .where(and(eq(users.programme, "Paged"), afterCursor))
+    .where(and(eq(users.programme, programme), afterCursor))
     .orderBy(...orderBy)
     .limit(limit);
 }
@@ -54,6 +54,22 @@ describe.each([
       await expect(getPage({ limit: 2, cursor })).rejects.toMatchObject({ code: "invalid_cursor" });
     },
   );
+});
+
+test.each([1, 20, 21, 100])("preparePagedQuery fills a page of limit=%i", async (limit) => {
+  const programme = `Limit ${limit}`;
+  await server.database
+    .insert(users)
+    .values(Array(limit + 1).fill({ programme, createdAt: new Date() }));
+  const selectPage = preparePagedQuery(`test_limit_${limit}`, KEYSET, (database, clauses) =>
+    selectUsers(database, clauses, programme),
+  );
+  const { items, nextCursor: cursor } = await selectPage(server.database, { limit });
+  expect(items).toHaveLength(limit);
+  expect(await selectPage(server.database, { limit, cursor })).toMatchObject({
+    items: [{ programme }],
+    nextCursor: null,
+  });
 });
 
 test.each([

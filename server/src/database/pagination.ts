@@ -4,6 +4,7 @@ import {
   idSchema,
   requestInstantSchema,
 } from "@foyer/contract/core/fields";
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from "@foyer/contract/core/pagination";
 import type { Page, PageQuery } from "@foyer/contract/core/pagination";
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import { asc, desc, sql } from "drizzle-orm";
@@ -12,7 +13,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import * as z from "zod";
 import type { Database } from "./connection.ts";
 import { prepareQuery } from "./prepareQuery.ts";
-import type { PlaceholderValues, PreparableQuery } from "./prepareQuery.ts";
+import type { PlaceholderValues, PreparableQuery, PreparedQuery } from "./prepareQuery.ts";
 
 /** A sort order. The columns are not null, the last is unique, and each key names a selected field. */
 export interface Keyset<Key extends string = string> {
@@ -62,7 +63,7 @@ function buildClauses(
   };
 }
 
-/** `rows` holds one more row than `limit` when a next page exists. */
+/** `rows` holds more rows than `limit` when a next page exists. */
 function toPage<Key extends string, Row extends Record<Key, unknown>>(
   keyset: Keyset<Key>,
   rows: Row[],
@@ -90,22 +91,32 @@ export function preparePagedQuery<Key extends string, Row extends Record<Key, un
   keyset: Keyset<Key>,
   buildQuery: (database: Database, clauses: PageClauses) => PreparableQuery<Row[]>,
 ): (database: Database, page: PageQuery, values?: PlaceholderValues) => Promise<Page<Row>> {
-  const limitPlaceholder = sql.placeholder("limit");
-  const cursorPlaceholders = Object.keys(keyset.columns).map((_key, index) =>
-    sql.placeholder(`cursor${index}`),
+  // PostgreSQL plans a prepared statement again at every execution if its parameters' values lower
+  // the estimated cost. So LIMIT is a literal, and a subquery hides each value of the cursor.
+  const cursorPlaceholders = Object.values<PgColumn>(keyset.columns).map(
+    (column, index) =>
+      sql`(select ${sql.placeholder(`cursor${index}`)}::${sql.raw(column.getSQLType())})`,
   );
-  const selectFirstPage = prepareQuery(`${name}_first`, (database) =>
-    buildQuery(database, buildClauses(keyset, [], limitPlaceholder)),
-  );
-  const selectNextPage = prepareQuery(`${name}_next`, (database) =>
-    buildQuery(database, buildClauses(keyset, cursorPlaceholders, limitPlaceholder)),
-  );
+  function prepareStatements(pageSize: number): Record<"first" | "next", PreparedQuery<Row[]>> {
+    const limit = sql.raw(String(pageSize + 1)) as unknown as Placeholder;
+    return {
+      first: prepareQuery(`${name}_first_${pageSize}`, (database) =>
+        buildQuery(database, buildClauses(keyset, [], limit)),
+      ),
+      next: prepareQuery(`${name}_next_${pageSize}`, (database) =>
+        buildQuery(database, buildClauses(keyset, cursorPlaceholders, limit)),
+      ),
+    };
+  }
+  const smallPage = prepareStatements(DEFAULT_PAGE_SIZE);
+  const largePage = prepareStatements(MAX_PAGE_SIZE);
+
   return async (database, { cursor, limit }, values) => {
     const cursorValues = cursor ? decodeCursor(keyset, cursor) : [];
-    const rows = await (cursor ? selectNextPage : selectFirstPage)(database, {
+    const statements = limit <= DEFAULT_PAGE_SIZE ? smallPage : largePage;
+    const rows = await statements[cursor ? "next" : "first"](database, {
       ...values,
       ...Object.fromEntries(cursorValues.map((value, index) => [`cursor${index}`, value])),
-      limit: limit + 1,
     });
     return toPage(keyset, rows, limit);
   };

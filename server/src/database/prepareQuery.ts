@@ -10,11 +10,16 @@ export interface PreparableQuery<Result> {
   prepare(name: string): Statement<Result>;
 }
 
+export type PreparedQuery<Result> = (
+  database: Database,
+  values?: PlaceholderValues,
+) => Promise<Result>;
+
 /** Defines a named prepared statement. `name` must be unique in the server. */
 export function prepareQuery<Result>(
   name: string,
   buildQuery: (database: Database) => PreparableQuery<Result>,
-): (database: Database, values?: PlaceholderValues) => Promise<Result> {
+): PreparedQuery<Result> {
   const statements = new WeakMap<Database, Statement<Result>>();
   return (database, values) => {
     const statement = statements.get(database) ?? buildQuery(database).prepare(name);

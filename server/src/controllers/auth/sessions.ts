@@ -78,7 +78,7 @@ export async function authenticateToken(
       .set({ lastUsedAt: now })
       .where(eq(sessions.id, user.sessionId));
   }
-  return { ...user, roles: deriveRoles(assignedRoles, user.isMember) };
+  return { roles: deriveRoles(assignedRoles, user.isMember), ...user };
 }
 
 export async function deleteSession({ database }: AppContext, sessionId: string): Promise<void> {

@@ -35,7 +35,8 @@ async function selectRefunds(
     .innerJoin(checkouts, eq(checkouts.id, refunds.checkoutId))
     .innerJoin(users, eq(users.id, checkouts.userId))
     .where(condition)
-    .orderBy(...orderBy)
+    // `completedAt` is null in a whole page, but its index serves the order only if it is named.
+    .orderBy(refunds.completedAt, ...orderBy)
     .limit(limit);
   return rows.map((row) => ({ ...row, title: joinLineTitles(row.lines) }));
 }

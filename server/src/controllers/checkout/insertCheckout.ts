@@ -99,13 +99,13 @@ export async function insertCheckout(
 ): Promise<CheckoutRow> {
   const { ticketIds, orderId, lines } = draft;
   const [result] = await executeInsert(database, {
-    ...draft,
     linesJson: JSON.stringify(lines),
     ticketCount: ticketIds.length,
     qrTokens: ticketIds.map(generateToken),
     paidAmounts: splitAmount(draft.total, ticketIds.length),
     orderLinesJson: orderId && JSON.stringify(lines.map(toOrderLine)),
     pickupToken: orderId && generateToken(),
+    ...draft,
   }).catch((error: unknown) => {
     const isDuplicate =
       isConstraintViolation(error, "checkouts_pkey") ||

@@ -7,8 +7,8 @@ export type CheckoutResponse = Omit<CheckoutRow, "lines"> & { lines: CheckoutLin
 
 export function toLineResponses(context: AppContext, lines: StoredLine[]): CheckoutLine[] {
   return lines.map((line) => ({
-    ...line,
     imageUrl: line.imageFileId && signImageUrl(context, line.imageFileId, "thumbnail"),
+    ...line,
   }));
 }
 

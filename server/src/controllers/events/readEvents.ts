@@ -30,9 +30,9 @@ export async function requireEvent(database: Database, eventId: string): Promise
 
 export function toEventResponse(context: AppContext, event: EventRow): EventResponse {
   return {
-    ...event,
     coverUrl: event.coverFileId && signImageUrl(context, event.coverFileId, "thumbnail"),
     remainingCapacity: event.capacity - event.soldCount,
+    ...event,
   };
 }
 

@@ -85,7 +85,6 @@ function toPostResponse(context: AppContext, user: AuthenticatedUser, row: PostR
   const canSeeResults =
     row.votedOptionId !== null || isPollClosed(row.pollClosesAt, context.clock.now());
   return {
-    ...row,
     authorPhotoUrl:
       row.authorPhotoFileId && signImageUrl(context, row.authorPhotoFileId, "thumbnail"),
     imageUrls: row.imageFileIds.map((fileId) => signImageUrl(context, fileId, "full")),
@@ -93,6 +92,7 @@ function toPostResponse(context: AppContext, user: AuthenticatedUser, row: PostR
     pollOptions:
       row.options?.map((option) => (canSeeResults ? option : { ...option, votes: null })) ?? null,
     status: row.isHidden ? "hidden" : "visible",
+    ...row,
     reportCount: hasRole(user, "staff") ? row.reportCount : null,
   };
 }

@@ -47,7 +47,8 @@ const NEWEST_FIRST = {
   direction: "desc",
   columns: { publishedAt: mediaItems.publishedAt, id: mediaItems.id },
 } as const;
-const IS_VISIBLE = sql`${mediaItems.publishedAt} <= ${sql.placeholder("visibleUntil")}`;
+/** The subquery lets PostgreSQL reuse one plan, as in `preparePagedQuery`. */
+const IS_VISIBLE = sql`${mediaItems.publishedAt} <= (select ${sql.placeholder("visibleUntil")}::timestamptz)`;
 
 const selectItem = prepareQuery("select_media_item", (database) =>
   database
@@ -104,10 +105,10 @@ function toSummary(context: AppContext, row: SummaryRow, variant: ImageVariant):
   const { fileId, fileFormat } = row;
   const imageFileId = row.coverFileId ?? (row.fileHasImage ? fileId : null);
   return {
-    ...row,
     coverUrl: imageFileId && signImageUrl(context, imageFileId, variant),
     fileUrl: fileId && fileFormat && signFileUrl(context, fileId, fileFormat),
     isScheduled: row.publishedAt > context.clock.now(),
+    ...row,
   };
 }
 

@@ -38,6 +38,6 @@ const insertScan = prepareQuery("insert_scan", (database) => {
  * nothing if `scan.id` is already stored, or if the ticket to check in is no longer `paid`.
  */
 export async function recordScan(database: Database, scan: ScanRow): Promise<boolean> {
-  const rows = await insertScan(database, { ...scan, isCheckIn: isCheckIn(scan) });
+  const rows = await insertScan(database, { isCheckIn: isCheckIn(scan), ...scan });
   return rows.length > 0;
 }

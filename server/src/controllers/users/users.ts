@@ -2,7 +2,7 @@ import type { Page } from "@foyer/contract/core/pagination";
 import { assignedRoleSchema } from "@foyer/contract/core/roles";
 import { ApiError } from "@foyer/contract/errors/ApiError";
 import type { UserAccess, userQuerySchema } from "@foyer/contract/users";
-import { and, arrayContains, eq, getTableColumns, inArray, isNull } from "drizzle-orm";
+import { and, arrayContains, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
 import type * as z from "zod";
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../database/connection.ts";
@@ -23,6 +23,11 @@ const USER_KEYSET = {
   direction: "asc",
   columns: { sortName: users.sortName, id: users.id },
 } satisfies Keyset;
+/**
+ * The same order, in a form that the name index cannot serve. The matches of a first name are
+ * adjacent in that index, so PostgreSQL would read every earlier name to reach them.
+ */
+const SEARCH_ORDER = [sql`${users.sortName} || ''`, users.id];
 
 export async function listUsers(
   context: AppContext,
@@ -43,7 +48,7 @@ export async function listUsers(
           afterCursor,
         ),
       )
-      .orderBy(...orderBy)
+      .orderBy(...(query ? SEARCH_ORDER : orderBy))
       .limit(limit),
   );
   return mapPage(page, (row) => toUserResponse(context, row));
