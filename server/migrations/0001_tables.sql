@@ -473,6 +473,7 @@ CREATE INDEX "carpools_kind_departure_index" ON "carpools" USING btree ("kind","
 CREATE INDEX "carpools_driver_index" ON "carpools" USING btree ("driver_id","depart_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "checkouts_pending_unique" ON "checkouts" USING btree ("user_id",coalesce(event_id::text, kind)) WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "checkouts_next_check_index" ON "checkouts" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
+CREATE INDEX "checkouts_event_index" ON "checkouts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "checkouts_captured_at_index" ON "checkouts" USING btree ("captured_at") WHERE captured_at is not null;--> statement-breakpoint
 CREATE INDEX "class_imports_user_index" ON "class_imports" USING btree ("user_id","imported_at","id");--> statement-breakpoint
 CREATE INDEX "imported_sessions_period_index" ON "imported_sessions" USING btree ("import_id","ends_at","starts_at");--> statement-breakpoint

@@ -77,6 +77,7 @@ export const checkouts = pgTable(
     index("checkouts_next_check_index")
       .on(table.nextCheckAt)
       .where(sql`next_check_at is not null`),
+    index("checkouts_event_index").on(table.eventId),
     index("checkouts_captured_at_index")
       .on(table.capturedAt)
       .where(sql`captured_at is not null`),
