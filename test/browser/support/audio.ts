@@ -2,7 +2,9 @@
 export function recordAudioElements(page) {
   return page.addInitScript(() => {
     window.Audio = new Proxy(Audio, {
-      construct: (target, parameters) => (window.latestAudio = new target(...parameters)),
+      construct(target, parameters) {
+        return (window.latestAudio = new target(...parameters));
+      },
     });
   });
 }
