@@ -12,15 +12,18 @@ import { getAudioState, recordAudioElements } from "./support/audio.ts";
 import { mockYouTube } from "./support/embeddedServices.ts";
 import { expect, test } from "./support/fixtures.ts";
 
+/** Reads a copy, because Chromium warns about repeated readbacks of one canvas. */
+function countColors(canvas) {
+  const context = new OffscreenCanvas(canvas.width, canvas.height).getContext("2d");
+  context.drawImage(canvas, 0, 0);
+  return new Set(
+    new Uint32Array(context.getImageData(0, 0, canvas.width, canvas.height).data.buffer),
+  ).size;
+}
+
 async function expectDrawnPage(page, pageNumber) {
   const canvas = page.locator(`canvas[data-page-number="${pageNumber}"]`);
   await expect(canvas).toBeInViewport();
-  const countColors = (element) =>
-    new Set(
-      new Uint32Array(
-        element.getContext("2d").getImageData(0, 0, element.width, element.height).data.buffer,
-      ),
-    ).size;
   await expect.poll(() => canvas.evaluate(countColors)).toBeGreaterThan(20);
 }
 
