@@ -2,6 +2,7 @@ import { App } from "@foyer/client/src/App";
 import { registerRootComponent } from "expo";
 import type { BrowserSettings } from "../browserSettings";
 import { browserAdapters } from "./adapters/browserAdapters";
+import "./nativeText.css";
 import { mountPanel } from "./panel/DevPanel";
 
 declare global {

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../graphics/Icon";
 import type { IconName } from "../graphics/Icon";
 import { Text } from "../text/Text";
+
+/** From this text size, a value or badge goes under the title, so that words are not broken. */
+const STACKED_LAYOUT_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
@@ -39,6 +42,21 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const className = `min-h-[52px] flex-1 flex-row items-center gap-3 py-3 pl-3.5 ${trailing || hasChevron ? "pr-2" : "pr-3.5"} ${isDisabled ? "opacity-50" : ""}`;
+  const isStacked = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
+  const summary = Boolean(value || badge) && (
+    <View className={`gap-1 ${isStacked ? "items-start" : "max-w-[40%] items-end"}`}>
+      {value ? (
+        <Text
+          variant="caption"
+          tone="muted"
+          className={`max-w-full ${isStacked ? "text-left" : "text-right"}`}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {badge ? <View className="max-w-full">{badge}</View> : null}
+    </View>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} tone={isDestructive ? "danger" : "accent"} />}
@@ -57,17 +75,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isStacked && summary}
       </View>
-      {value || badge ? (
-        <View className="max-w-[40%] items-end gap-1">
-          {value ? (
-            <Text variant="caption" tone="muted" className="max-w-full text-right">
-              {value}
-            </Text>
-          ) : null}
-          {badge ? <View className="max-w-full">{badge}</View> : null}
-        </View>
-      ) : null}
+      {!isStacked && summary}
       {hasChevron && <Icon name="chevron-right" size={22} tone="muted" />}
     </>
   );
