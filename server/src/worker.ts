@@ -1,4 +1,8 @@
+import { constants, getPriority, setPriority } from "node:os";
 import { ApiError } from "@foyer/contract/errors/ApiError";
+
+// When every core is busy, scans and checkouts come first. Only root may raise a priority.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 /** Imported on demand, so that a worker loads only the libraries of the tasks that it runs. */
 const TASK_LOADERS = {
