@@ -63,7 +63,7 @@ export function ListRow({
       {leading}
       <View className="flex-1 gap-0.5">
         <Text
-          variant={subtitle || leading ? "label" : "body"}
+          variant={subtitle || leading || children ? "label" : "body"}
           tone={isDestructive ? "danger" : "default"}
           numberOfLines={3}
         >

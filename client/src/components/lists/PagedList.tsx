@@ -17,6 +17,7 @@ import { BottomPaddingContext } from "../layout/bottomPadding";
 import { Divider } from "../layout/Divider";
 import { useRefreshControl } from "../layout/useRefreshControl";
 import { CONTENT_GAP, PAGE_MARGIN } from "../theme/tokens";
+import { ListCell } from "./ListCell";
 
 interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
@@ -101,6 +102,7 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       getItemType={getItemType}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

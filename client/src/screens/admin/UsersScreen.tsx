@@ -10,6 +10,7 @@ import { Avatar } from "../../components/graphics/Avatar";
 import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
 import { PagedList } from "../../components/lists/PagedList";
+import { EmailLine } from "../../components/text/EmailLine";
 import { Text } from "../../components/text/Text";
 import { useAppNavigation } from "../../routes/navigation";
 import { useUsers } from "../../services/users";
@@ -24,9 +25,9 @@ function UserRow({ user }: { user: User }): ReactElement {
     <ListRow
       leading={<Avatar name={user.displayName || user.email} url={user.photoUrl} />}
       title={user.displayName || t("admin.users.unnamed")}
-      subtitle={user.email}
       onPress={() => navigate("EditUser", { userId: user.id })}
     >
+      <EmailLine email={user.email} />
       {roleLabels.length > 0 && (
         <Text variant="captionStrong" tone="accent">
           {roleLabels.join(" · ")}

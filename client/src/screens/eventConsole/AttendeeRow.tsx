@@ -3,10 +3,10 @@ import type { TicketStatus } from "@foyer/contract/tickets";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/lists/ListRow";
+import { EmailLine } from "../../components/text/EmailLine";
 import { Text } from "../../components/text/Text";
 import type { Tone } from "../../components/theme/tokens";
 import { useFormatters } from "../../formatting/useFormatters";
-import { EmailLine } from "./EmailLine";
 
 const STATUS_TONES: Record<TicketStatus, Tone> = {
   pending: "muted",

@@ -13,6 +13,7 @@ import { ScreenState } from "../../components/feedback/ScreenState";
 import { Avatar } from "../../components/graphics/Avatar";
 import { Screen } from "../../components/layout/Screen";
 import { ListRow } from "../../components/lists/ListRow";
+import { EmailLine } from "../../components/text/EmailLine";
 import { PagedList } from "../../components/lists/PagedList";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { useFormatters } from "../../formatting/useFormatters";
@@ -20,7 +21,6 @@ import type { ScreenProps } from "../../routes/navigation";
 import { useIssueTicket } from "../../services/eventConsole";
 import { useEvent } from "../../services/events";
 import { useUsers } from "../../services/users";
-import { EmailLine } from "./EmailLine";
 
 export function IssueTicketScreen({ route, navigation }: ScreenProps<"IssueTicket">): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,16 @@ import { View } from "react-native";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Text } from "../../components/text/Text";
 import { useFormatters } from "../../formatting/useFormatters";
+import { useIsOnline } from "../../providers/connectivity";
 import { useTicketCounts } from "../../services/scans";
 
-export function CheckInProgress({ eventId }: { eventId: string }): ReactElement {
+export function CheckInProgress({ eventId }: { eventId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { data: counts } = useTicketCounts(eventId);
+  const isOnline = useIsOnline();
+  if (!counts && !isOnline) return null;
+
   const { checkedInCount = 0, soldCount = 0 } = counts ?? {};
   const summary = counts
     ? t("scanner.checkedInCount", {

@@ -34,13 +34,13 @@ export function ScannerScreen({ route, navigation }: ScreenProps<"Scanner">): Re
   }
 
   const footer = eventId ? (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t("scanner.findByName")}
         icon="search"
         variant="tonal"
         size="small"
-        className="min-h-[52px] flex-1"
+        className="min-h-[52px] grow"
         onPress={() => navigation.navigate("AttendeeSearch", { eventId })}
       />
       <Button
@@ -48,7 +48,7 @@ export function ScannerScreen({ route, navigation }: ScreenProps<"Scanner">): Re
         icon="history"
         variant="tonal"
         size="small"
-        className="min-h-[52px] flex-1"
+        className="min-h-[52px] grow"
         onPress={() => navigation.navigate("LastScans", { eventId })}
       />
     </View>

@@ -51,7 +51,7 @@ export const hub = {
     empty: {
       offer: "No rides offered yet",
       request: "No requests yet",
-      own: "You have no upcoming ride",
+      own: "You have no upcoming rides",
     },
     emptyHint: {
       offer: "Driving somewhere? Tap + to offer your free seats.",

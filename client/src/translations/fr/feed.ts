@@ -34,7 +34,7 @@ export const feed: Translation<typeof english> = {
     author: "Publier en tant que",
     text: "Texte",
     question: "Question",
-    pictures: "Photos",
+    pictures: "Images",
     option: "Choix {{position}}",
     addOption: "Ajouter un choix",
     removeOption: "Retirer le choix {{position}}",

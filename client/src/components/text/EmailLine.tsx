@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text } from "../../components/text/Text";
+import { Text } from "./Text";
 
 /** Truncated rather than wrapped, since the domain is the same for nearly everyone. */
 export function EmailLine({ email }: { email: string }): ReactElement {
