@@ -42,7 +42,7 @@ const selectSession = prepareQuery("select_session", (database) =>
     .where(and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), isNull(users.deletedAt))),
 );
 
-export function hashSessionToken(token: string): string {
+function hashSessionToken(token: string): string {
   return hash("sha256", token);
 }
 
