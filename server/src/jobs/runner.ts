@@ -65,8 +65,10 @@ async function superviseQueue(context: AppContext, signal: AbortSignal): Promise
         // With batching, that failure ends the whole runner. Without it, one worker ends unnoticed.
         preset: { worker: { completeJobBatchDelay: 10, failJobBatchDelay: 10 } },
       });
-      await Promise.race([runner.promise, aborted]);
-      if (signal.aborted) await runner.stop();
+      // After a fatal error the runner takes no job, but its promise may never settle.
+      const fatalError = once(runner.events, "pool:fatalError");
+      await Promise.race([runner.promise, fatalError, aborted]);
+      if (signal.aborted) await Promise.race([runner.stop(), fatalError]);
     } catch (error) {
       context.logger.error({ err: error }, "job queue stopped");
     }
